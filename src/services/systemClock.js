@@ -1,0 +1,4 @@
+export const systemClock = {
+  /** Returns epoch milliseconds. */
+  getNow: () => Date.now(),
+};
