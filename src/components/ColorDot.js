@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../constants/tokens.js';
+
+export function ColorDot({ color }) {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: RADIUS.full },
+});

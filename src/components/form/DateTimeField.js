@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { joinSpoken } from '../../i18n/formatText.js';
+import { DateTimePrompt } from '../DateTimePrompt.js';
+import { Text } from '../Text.js';
+import { Field } from './Field.js';
+import { FieldOutline } from './FieldOutline.js';
+
+/**
+ * Opens the device's picker for form field `name`. `mode` is "date" or "time". A null value shows
+ * `emptyText` and opens the picker at `initialValue`. `onChange(value)` runs after
+ * the form has a different value.
+ */
+export function DateTimeField({ name, mode, label, hint, emptyText, initialValue, onChange }) {
+  const { field, fieldState } = useController({ name });
+  const { formatDate, formatTime } = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  const formatValue = mode === 'date' ? formatDate : formatTime;
+  const valueText = field.value === null ? emptyText : formatValue(field.value);
+
+  function handleOpen() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function handleConfirm(value) {
+    setIsOpen(false);
+    if (value === field.value) return;
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return (
+    <Field name={name} hint={hint}>
+      <FieldOutline
+        aria-label={joinSpoken(label, valueText)}
+        label={label}
+        isActive={isOpen}
+        isInvalid={fieldState.invalid}
+        onPress={handleOpen}
+      >
+        <Text variant="subtitle">{valueText}</Text>
+      </FieldOutline>
+      {isOpen && (
+        <DateTimePrompt
+          mode={mode}
+          title={label}
+          value={field.value ?? initialValue}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

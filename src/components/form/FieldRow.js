@@ -1,0 +1,22 @@
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
+
+/** Puts fields side by side at equal widths, or stacks them under large text. */
+export function FieldRow({ children }) {
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.bar;
+  return (
+    <View style={[styles.container, !isStacked && styles.row]}>
+      {Children.map(
+        children,
+        (child) => child && <View style={!isStacked && styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

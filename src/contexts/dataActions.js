@@ -1,0 +1,89 @@
+import { showToast } from '../components/showToast.js';
+import { revertChange } from '../domain/revertChange.js';
+import { commonStrings } from '../i18n/commonStrings.js';
+import { StorageLimitError } from '../services/storage/storageErrors.js';
+
+/**
+ * Every update persists first and dispatches second. A `transform` is pure and receives the latest
+ * data when its turn comes. An update never rejects: on failure it shows the error and resolves
+ * to null.
+ */
+export function createDataActions(repository, dispatch) {
+  async function loadData() {
+    dispatch({ type: 'loadStarted' });
+    try {
+      dispatch({ type: 'loadSucceeded', ...(await repository.loadData()) });
+    } catch (error) {
+      dispatch({ type: 'loadFailed', error });
+    }
+  }
+
+  /** Transforms `{ schedule, settings }`, and resolves to that data as `{ before, after }`. */
+  async function updateData(transform) {
+    try {
+      const change = await repository.updateData(transform);
+      dispatch({ type: 'saveSucceeded', data: change.after });
+      return change;
+    } catch (error) {
+      showSaveError(error);
+      return null;
+    }
+  }
+
+  /** Resolves to the schedules `{ before, after }`. With `undoMessage`, a toast offers Undo. */
+  async function updateSchedule(transform, { undoMessage } = {}) {
+    const dataChange = await updateData(liftScheduleTransform(transform));
+    if (!dataChange) return null;
+
+    const change = { before: dataChange.before.schedule, after: dataChange.after.schedule };
+    if (undoMessage) {
+      offerUndo(
+        undoMessage,
+        liftScheduleTransform((schedule) => revertChange(schedule, change)),
+      );
+    }
+    return change;
+  }
+
+  /** Shows `message` with an Undo button that runs `updateData(revertData)`. */
+  function offerUndo(message, revertData) {
+    const action = { label: commonStrings.undo, onPress: undoChange };
+    async function undoChange() {
+      // The offer outlives a failed write, or the deleted data would be unrecoverable.
+      if (!(await updateData(revertData))) {
+        showToast({ tone: 'error', message: commonStrings.saveFailed, action });
+      }
+    }
+    showToast({ message, action });
+  }
+
+  function updateSettings(fields) {
+    return updateData((data) => ({ ...data, settings: { ...data.settings, ...fields } }));
+  }
+
+  function dismissCorruptionReports() {
+    dispatch({ type: 'corruptionDismissed' });
+  }
+
+  return {
+    loadData,
+    updateData,
+    updateSchedule,
+    updateSettings,
+    offerUndo,
+    dismissCorruptionReports,
+  };
+}
+
+function liftScheduleTransform(transform) {
+  return (data) => ({ ...data, schedule: transform(data.schedule) });
+}
+
+function showSaveError(error) {
+  if (error instanceof StorageLimitError) {
+    const { storageFull, storageFullDetail } = commonStrings;
+    showToast({ tone: 'error', message: storageFull, detail: storageFullDetail });
+  } else {
+    showToast({ tone: 'error', message: commonStrings.saveFailed });
+  }
+}
