@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { useDevicePreferences } from '../contexts/DevicePreferencesContext.js';
+
+/** Returns the `screenOptions` of every stack. Screens draw their own header with StackScreen. */
+export function useStackOptions() {
+  const { isMotionReduced } = useDevicePreferences();
+  return useMemo(
+    () => ({
+      headerShown: false,
+      headerMode: 'float',
+      animation: isMotionReduced ? 'none' : undefined,
+    }),
+    [isMotionReduced],
+  );
+}

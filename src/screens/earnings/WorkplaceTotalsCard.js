@@ -1,0 +1,43 @@
+import { Card } from '../../components/Card.js';
+import { ColorDot } from '../../components/ColorDot.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Text } from '../../components/Text.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { earningsStrings } from '../../i18n/earningsStrings.js';
+import { formatHours } from '../../i18n/formatNumbers.js';
+import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
+
+/** `totals` lists `{ workplace, earnings }`. An empty list renders nothing. */
+export function WorkplaceTotalsCard({ title, totals }) {
+  if (totals.length === 0) return null;
+  return (
+    <Card title={title} isList>
+      {totals.map((total) => (
+        <WorkplaceTotalRow key={total.workplace.id} {...total} />
+      ))}
+    </Card>
+  );
+}
+
+function WorkplaceTotalRow({ workplace, earnings }) {
+  const amount = useFormatters().formatCurrency(earnings.grossPay);
+  const overtimeMinutes = earnings.overtimeMinutes + earnings.doubleTimeMinutes;
+  const hours = joinDetails(
+    formatHours(earnings.workedMinutes),
+    overtimeMinutes > 0 && earningsStrings.overtimeHours(overtimeMinutes),
+  );
+
+  return (
+    <ListRow
+      aria-label={joinSpoken(workplace.name, hours, amount)}
+      leading={<ColorDot color={workplace.color} />}
+      title={workplace.name}
+      description={hours}
+      trailing={
+        <Text variant="bodyStrong" isTabular>
+          {amount}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { Card } from '../../components/Card.js';
+import { DateTimeField } from '../../components/form/DateTimeField.js';
+import { FieldRow } from '../../components/form/FieldRow.js';
+import { Notice } from '../../components/Notice.js';
+import {
+  BreakField,
+  OnCallRateField,
+  ShiftTimeFields,
+} from '../../components/shiftForm/TemplateInputs.js';
+import { useSchedule } from '../../contexts/DataContext.js';
+import { getWeekday, toLocalDate } from '../../domain/dates.js';
+import { findOverlappingShifts } from '../../domain/shifts/shiftOverlaps.js';
+import { isCancelled } from '../../domain/shifts/shiftStatus.js';
+import { getLocalStartDate, getPaidMinutes } from '../../domain/shifts/shiftTiming.js';
+import { getOffsetMinutes } from '../../domain/times.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { WEEKDAY_NAMES } from '../../i18n/formatDates.js';
+import { joinDetails } from '../../i18n/formatText.js';
+import { shiftEditorStrings } from '../../i18n/shiftEditorStrings.js';
+import { getShiftTitle, shiftStrings } from '../../i18n/shiftStrings.js';
+
+/** `draftShift` is null while the form is invalid. */
+export function TimingCard({ type, draftShift }) {
+  return (
+    <Card title={shiftEditorStrings.when} detail={draftShift && describeDuration(draftShift)}>
+      <FieldRow>
+        <DateTimeField name="date" mode="date" label={shiftEditorStrings.date} />
+        <BreakField />
+      </FieldRow>
+      <ShiftTimeFields />
+      {type === 'OnCall' && <OnCallRateField />}
+      {draftShift && <TimingNotices shift={draftShift} />}
+    </Card>
+  );
+}
+
+function describeDuration(shift) {
+  const endDate = toLocalDate(shift.end);
+  return joinDetails(
+    isCancelled(shift)
+      ? shiftStrings.statuses.cancelled
+      : shiftStrings.paidTime(shift.type, getPaidMinutes(shift)),
+    endDate !== getLocalStartDate(shift) &&
+      shiftEditorStrings.endsOn(WEEKDAY_NAMES[getWeekday(endDate)]),
+  );
+}
+
+function TimingNotices({ shift }) {
+  const { formatShiftTimes } = useFormatters();
+  const [overlappingShift] = findOverlappingShifts(useSchedule(), shift);
+  const hasClockChange = getOffsetMinutes(shift.start) !== getOffsetMinutes(shift.end);
+
+  return (
+    <>
+      {hasClockChange && <Notice message={shiftEditorStrings.clocksChange} />}
+      {overlappingShift && (
+        <Notice
+          tone="warning"
+          message={shiftEditorStrings.overlap(
+            getShiftTitle(overlappingShift),
+            formatShiftTimes(overlappingShift),
+          )}
+        />
+      )}
+    </>
+  );
+}

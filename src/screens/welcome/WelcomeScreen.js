@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button.js';
+import { FormScreen } from '../../components/form/FormScreen.js';
+import { Hint } from '../../components/Hint.js';
+import {
+  createBasicFieldsSchema,
+  getEmptyBasicFields,
+} from '../../components/workplaceForm/basicFields.js';
+import { BasicFieldsCard } from '../../components/workplaceForm/BasicFieldsCard.js';
+import { useDataActions, useSchedule, useSettings } from '../../contexts/DataContext.js';
+import { saveWorkplace } from '../../domain/workplaces/workplaceEdits.js';
+import { useWorkplaceFactory } from '../../hooks/useWorkplaceFactory.js';
+import { welcomeStrings } from '../../i18n/welcomeStrings.js';
+import { WelcomeHeader } from './WelcomeHeader.js';
+
+/** The navigator replaces this screen with the tabs once `settings.onboarded` is saved. */
+export function WelcomeScreen() {
+  const { currency } = useSettings();
+  const { updateData, updateSettings } = useDataActions();
+  const createWorkplace = useWorkplaceFactory();
+  const form = useForm({
+    resolver: zodResolver(createBasicFieldsSchema(currency)),
+    defaultValues: getEmptyBasicFields(useSchedule()),
+  });
+
+  function handleSubmit(fields) {
+    const workplace = createWorkplace(fields);
+    return updateData(({ schedule, settings }) => ({
+      schedule: saveWorkplace(schedule, workplace),
+      settings: { ...settings, onboarded: true },
+    }));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      exitButton={null}
+      headerEnd={
+        <Button
+          variant="text"
+          label={welcomeStrings.skip}
+          onPress={() => updateSettings({ onboarded: true })}
+        />
+      }
+      submitLabel={welcomeStrings.getStarted}
+      onSubmit={handleSubmit}
+    >
+      <WelcomeHeader />
+      <BasicFieldsCard title={welcomeStrings.formTitle} />
+      <Hint isCentered>{welcomeStrings.termsLater}</Hint>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { Button } from '../../components/Button.js';
+import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
+import { useDialog } from '../../contexts/DialogContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { countWorkplaceRecords, deleteWorkplace } from '../../domain/workplaces/workplaceEdits.js';
+import { commonStrings } from '../../i18n/commonStrings.js';
+import { workplaceStrings } from '../../i18n/workplaceStrings.js';
+import { useWorkplaceDraft } from './WorkplaceDraftContext.js';
+
+export function DeleteWorkplaceButton() {
+  const schedule = useSchedule();
+  const { clock } = useServices();
+  const { updateSchedule } = useDataActions();
+  const { draft, leaveForm } = useWorkplaceDraft();
+  const showDialog = useDialog();
+
+  async function handleDelete() {
+    const counts = countWorkplaceRecords(schedule, draft.id, clock.getNow());
+    const choice = await showDialog({
+      title: workplaceStrings.deleteTitle(draft.name),
+      message: workplaceStrings.deleteMessage(counts),
+      choices: listChoices(counts.shiftCount),
+    });
+    if (!choice) return;
+
+    const options = { keepShifts: choice === 'keepShifts', now: clock.getNow() };
+    if (await updateSchedule((current) => deleteWorkplace(current, draft.id, options))) leaveForm();
+  }
+
+  return (
+    <Button
+      variant="destructiveText"
+      icon="trash-can-outline"
+      label={workplaceStrings.delete}
+      onPress={handleDelete}
+    />
+  );
+}
+
+function listChoices(shiftCount) {
+  if (shiftCount === 0) {
+    return [{ value: 'deleteShifts', label: commonStrings.delete, variant: 'destructive' }];
+  }
+  return [
+    { value: 'keepShifts', label: workplaceStrings.deleteKeepingShifts },
+    {
+      value: 'deleteShifts',
+      label: workplaceStrings.deleteWithShifts(shiftCount),
+      variant: 'destructive',
+    },
+  ];
+}

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { ScrollContent } from '../../components/ScrollContent.js';
+import { StackScreen } from '../../components/StackScreen.js';
+import { commonStrings } from '../../i18n/commonStrings.js';
+
+/** An editor screen with no fields of its own; Done only goes back. */
+export function DraftListScreen({ title, children }) {
+  const navigation = useNavigation();
+  return (
+    <StackScreen
+      title={title}
+      footer={<Button label={commonStrings.done} onPress={() => navigation.goBack()} />}
+    >
+      <ScrollContent>{children}</ScrollContent>
+    </StackScreen>
+  );
+}
