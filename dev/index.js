@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App.js';
+import { deviceServices } from '../src/deviceServices.js';
+import { createBrowserServices } from './browser/browserServices.js';
+import { createFakeWidgetBridge } from './fakeWidgetBridge.js';
+
+const services = {
+  ...deviceServices,
+  // Neither Expo Go nor a browser has the widget's native module.
+  widgetBridge: createFakeWidgetBridge(),
+  ...(Platform.OS === 'web' && createBrowserServices()),
+};
+
+function Root() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);
