@@ -1,0 +1,8 @@
+const PHONES = {
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  medium: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+};
+
+export const PHONE_SIZE = process.env.PHONE_SIZE ?? 'medium';
+export const PHONE = PHONES[PHONE_SIZE];
