@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from './components/dateTimePicker/AndroidDateTimePicker.js';
 import { IosDateTimePicker } from './components/dateTimePicker/IosDateTimePicker.js';
 import { getDeviceLocale } from './services/deviceLocale.js';
+import { pickFile } from './services/filePicker.js';
 import { playSelectionHaptic } from './services/haptics.js';
 import { systemAppearance } from './services/systemAppearance.js';
 import { systemClock } from './services/systemClock.js';
@@ -14,6 +15,7 @@ export const deviceServices = {
   clock: systemClock,
   createId: randomUUID,
   getDeviceLocale,
+  pickFile,
   playSelectionHaptic,
   systemAppearance,
   DateTimePicker: Platform.select({ ios: IosDateTimePicker, android: AndroidDateTimePicker }),

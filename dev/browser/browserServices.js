@@ -3,6 +3,7 @@ import { encodeEntries } from '../../src/services/storage/repository.js';
 import { createFakeStorage } from '../fakeStorage.js';
 import { createSampleData } from '../samples/sampleData.js';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.js';
+import { pickBrowserFile } from './browserFilePicker.js';
 
 /**
  * Stand-ins for the services that a browser lacks. `?sample=<name>` in the address starts on
@@ -13,6 +14,7 @@ export function createBrowserServices() {
   return {
     DateTimePicker: BrowserDateTimePicker,
     getDeviceLocale: getBrowserLocale,
+    pickFile: pickBrowserFile,
     systemAppearance: browserAppearance,
     ...(sampleName && { storage: createSampleStorage(sampleName) }),
   };

@@ -13,6 +13,13 @@ export const settingsStrings = {
   currencyInvalid: 'Use a symbol or letters, such as $ or kr',
   currencyHint: "This changes only the symbol. Amounts aren't converted.",
   saveCurrency: 'Save symbol',
+  data: 'Your data',
+  exportPdf: 'Export PDF',
+  exportPdfHint: 'A schedule to print or share',
+  exportOther: 'Export calendar or spreadsheet',
+  exportOtherHint: 'An .ics or CSV file',
+  import: 'Import a schedule',
+  importHint: 'From an .ics calendar file',
   privacy: 'Private by design',
   privacyStatement:
     'Your schedule and pay stay on this phone. Twelves has no account, no ads and no tracking, and it never goes online. We collect nothing.',

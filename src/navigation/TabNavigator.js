@@ -16,6 +16,10 @@ export function TabNavigator() {
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tabs.Screen name="Calendar" component={CalendarScreen} />
       <Tabs.Screen
+        name="Rotations"
+        getComponent={() => require('../screens/rotations/RotationsScreen.js').RotationsScreen}
+      />
+      <Tabs.Screen
         name="Earnings"
         getComponent={() => require('../screens/earnings/EarningsScreen.js').EarningsScreen}
       />

@@ -5,6 +5,10 @@ export const STACK_SCREENS = {
   Workplaces: () => require('../screens/workplaces/WorkplacesScreen.js').WorkplacesScreen,
   WorkplaceEditor: () =>
     require('../screens/workplaceEditor/WorkplaceEditorNavigator.js').WorkplaceEditorNavigator,
+  RotationEditor: () =>
+    require('../screens/rotationEditor/RotationEditorScreen.js').RotationEditorScreen,
+  Export: () => require('../screens/export/ExportScreen.js').ExportScreen,
+  Import: () => require('../screens/import/ImportScreen.js').ImportScreen,
   Paycheck: () => require('../screens/paycheck/PaycheckScreen.js').PaycheckScreen,
   PayStub: () => require('../screens/payStub/PayStubScreen.js').PayStubScreen,
   Currency: () => require('../screens/settings/CurrencyScreen.js').CurrencyScreen,

@@ -8,6 +8,7 @@ import { useSchedule } from '../../contexts/DataContext.js';
 import { listActiveWorkplaces } from '../../domain/workplaces/workplaceQueries.js';
 import { settingsStrings } from '../../i18n/settingsStrings.js';
 import { workplaceStrings } from '../../i18n/workplaceStrings.js';
+import { DataCard } from './DataCard.js';
 import { PreferencesCard } from './PreferencesCard.js';
 
 export function SettingsScreen({ navigation }) {
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }) {
           />
         </Card>
         <PreferencesCard />
+        <DataCard />
         <Card isList>
           <ListRow
             icon="shield-lock-outline"

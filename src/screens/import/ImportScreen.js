@@ -1,0 +1,5 @@
+import { StackScreen } from '../../components/StackScreen.js';
+
+export function ImportScreen() {
+  return <StackScreen />;
+}
