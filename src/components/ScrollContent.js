@@ -1,14 +1,14 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/tokens.js';
 
-/** A screen's scrolling column of cards. */
-export function ScrollContent(props) {
+/** A screen's scrolling column of cards. `contentRef` receives the column, for measuring in it. */
+export function ScrollContent({ contentRef, children, ...props }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
+    <ScrollView keyboardShouldPersistTaps="handled" {...props}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -26,7 +26,7 @@ export function useFormScroll() {
 
     const scrollProps = {
       ref: scrollRef,
-      innerViewRef: contentRef,
+      contentRef,
       scrollEventThrottle: 32,
       onScroll({ nativeEvent }) {
         stateRef.current.offset = nativeEvent.contentOffset.y;
