@@ -26,11 +26,11 @@ export function DataProvider({ children }) {
 
   useResumeEffect(() => dispatch({ type: 'appResumed' }));
 
-  const { schedule, settings, loadError, corruptionReports } = state;
+  const { schedule, settings, loadError, corruptionReports, dataBeforeRestore } = state;
   const isLoaded = schedule !== null;
   const loadStatus = useMemo(
-    () => ({ isLoaded, loadError, corruptionReports }),
-    [isLoaded, loadError, corruptionReports],
+    () => ({ isLoaded, loadError, corruptionReports, dataBeforeRestore }),
+    [isLoaded, loadError, corruptionReports, dataBeforeRestore],
   );
 
   return (
@@ -54,7 +54,7 @@ export function useSettings() {
   return useContext(SettingsContext);
 }
 
-/** Returns `{ isLoaded, loadError, corruptionReports }`. */
+/** Returns `{ isLoaded, loadError, corruptionReports, dataBeforeRestore }`. */
 export function useLoadStatus() {
   return useContext(LoadStatusContext);
 }

@@ -1,5 +1,6 @@
-import { showToast } from '../components/showToast.js';
+import { hideErrorToast, showToast } from '../components/showToast.js';
 import { revertChange } from '../domain/revertChange.js';
+import { backupStrings } from '../i18n/backupStrings.js';
 import { commonStrings } from '../i18n/commonStrings.js';
 import { StorageLimitError } from '../services/storage/storageErrors.js';
 
@@ -23,6 +24,7 @@ export function createDataActions(repository, dispatch) {
     try {
       const change = await repository.updateData(transform);
       dispatch({ type: 'saveSucceeded', data: change.after });
+      hideErrorToast();
       return change;
     } catch (error) {
       showSaveError(error);
@@ -32,29 +34,31 @@ export function createDataActions(repository, dispatch) {
 
   /** Resolves to the schedules `{ before, after }`. With `undoMessage`, a toast offers Undo. */
   async function updateSchedule(transform, { undoMessage } = {}) {
-    const dataChange = await updateData(liftScheduleTransform(transform));
+    const dataChange = await updateData((data) => ({
+      ...data,
+      schedule: transform(data.schedule),
+    }));
     if (!dataChange) return null;
 
     const change = { before: dataChange.before.schedule, after: dataChange.after.schedule };
     if (undoMessage) {
-      offerUndo(
-        undoMessage,
-        liftScheduleTransform((schedule) => revertChange(schedule, change)),
-      );
+      offerUndo(undoMessage, () => updateSchedule((schedule) => revertChange(schedule, change)));
     }
     return change;
   }
 
-  /** Shows `message` with an Undo button that runs `updateData(revertData)`. */
-  function offerUndo(message, revertData) {
-    const action = { label: commonStrings.undo, onPress: undoChange };
-    async function undoChange() {
-      // The offer outlives a failed write, or the deleted data would be unrecoverable.
-      if (!(await updateData(revertData))) {
-        showToast({ tone: 'error', message: commonStrings.saveFailed, action });
-      }
-    }
-    showToast({ message, action });
+  /** Replaces all data with `data`, and keeps what it replaced in memory for `undoRestore`. */
+  async function restoreData(data) {
+    const change = await updateData(() => data);
+    if (!change) return;
+    dispatch({ type: 'restoreSucceeded', dataBeforeRestore: change.before });
+    offerUndo(backupStrings.restored, () => undoRestore(change.before));
+  }
+
+  async function undoRestore(dataBeforeRestore) {
+    const change = await updateData(() => dataBeforeRestore);
+    if (change) dispatch({ type: 'restoreUndone' });
+    return change;
   }
 
   function updateSettings(fields) {
@@ -70,13 +74,23 @@ export function createDataActions(repository, dispatch) {
     updateData,
     updateSchedule,
     updateSettings,
-    offerUndo,
+    restoreData,
+    undoRestore,
     dismissCorruptionReports,
   };
 }
 
-function liftScheduleTransform(transform) {
-  return (data) => ({ ...data, schedule: transform(data.schedule) });
+/** Shows `message` with an Undo button. `undoChange` resolves to null when its write fails. */
+function offerUndo(message, undoChange) {
+  const action = { label: commonStrings.undo, onPress: handleUndo };
+
+  async function handleUndo() {
+    // The offer outlives a failed write, or the deleted data would be unrecoverable.
+    if (!(await undoChange()))
+      showToast({ tone: 'error', message: commonStrings.saveFailed, action });
+  }
+
+  showToast({ message, action });
 }
 
 function showSaveError(error) {

@@ -3,6 +3,7 @@ export const INITIAL_DATA_STATE = {
   settings: null,
   loadError: null,
   corruptionReports: [],
+  dataBeforeRestore: null,
 };
 
 export function dataReducer(state, action) {
@@ -15,6 +16,10 @@ export function dataReducer(state, action) {
       return { ...state, loadError: action.error };
     case 'saveSucceeded':
       return { ...state, ...action.data };
+    case 'restoreSucceeded':
+      return { ...state, corruptionReports: [], dataBeforeRestore: action.dataBeforeRestore };
+    case 'restoreUndone':
+      return { ...state, dataBeforeRestore: null };
     case 'corruptionDismissed':
       return { ...state, corruptionReports: [] };
     case 'appResumed':

@@ -4,7 +4,7 @@ import { LinkButton } from '../../components/LinkButton.js';
 import { TabScreen } from '../../components/TabScreen.js';
 import { WorkplaceFilter } from '../../components/WorkplaceFilter.js';
 import { SPACING } from '../../constants/tokens.js';
-import { useSchedule } from '../../contexts/DataContext.js';
+import { useLoadStatus, useSchedule } from '../../contexts/DataContext.js';
 import { useSelectionActions } from '../../contexts/SelectionContext.js';
 import { listActiveWorkplaces } from '../../domain/workplaces/workplaceQueries.js';
 import { welcomeStrings } from '../../i18n/welcomeStrings.js';
@@ -18,6 +18,7 @@ import { useQuickAdd } from './useQuickAdd.js';
 
 export function CalendarScreen({ navigation }) {
   const hasWorkplace = listActiveWorkplaces(useSchedule()).length > 0;
+  const { corruptionReports } = useLoadStatus();
   const { selectDate } = useSelectionActions();
   const quickAdd = useQuickAdd();
   const { isActive: isQuickAddActive, toggleDay } = quickAdd;
@@ -58,7 +59,7 @@ export function CalendarScreen({ navigation }) {
       ) : (
         <CalendarFooter onQuickAdd={hasWorkplace ? quickAdd.startQuickAdd : null} />
       )}
-      <CorruptionNotice />
+      {corruptionReports.length > 0 && <CorruptionNotice reports={corruptionReports} />}
     </TabScreen>
   );
 }

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation.js';
 import { settingsStrings } from '../../i18n/settingsStrings.js';
+import { BackupRows } from './BackupRows.js';
 
 export function DataCard() {
   const navigation = useNavigation();
@@ -28,6 +29,7 @@ export function DataCard() {
         description={settingsStrings.importHint}
         onPress={() => openEditor('Import')}
       />
+      <BackupRows />
     </Card>
   );
 }

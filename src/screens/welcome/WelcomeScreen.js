@@ -10,7 +10,9 @@ import {
 import { BasicFieldsCard } from '../../components/workplaceForm/BasicFieldsCard.js';
 import { useDataActions, useSchedule, useSettings } from '../../contexts/DataContext.js';
 import { saveWorkplace } from '../../domain/workplaces/workplaceEdits.js';
+import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';
 import { useWorkplaceFactory } from '../../hooks/useWorkplaceFactory.js';
+import { backupStrings } from '../../i18n/backupStrings.js';
 import { welcomeStrings } from '../../i18n/welcomeStrings.js';
 import { WelcomeHeader } from './WelcomeHeader.js';
 
@@ -19,6 +21,7 @@ export function WelcomeScreen() {
   const { currency } = useSettings();
   const { updateData, updateSettings } = useDataActions();
   const createWorkplace = useWorkplaceFactory();
+  const restoreBackup = useRestoreBackup();
   const form = useForm({
     resolver: zodResolver(createBasicFieldsSchema(currency)),
     defaultValues: getEmptyBasicFields(useSchedule()),
@@ -49,6 +52,12 @@ export function WelcomeScreen() {
       <WelcomeHeader />
       <BasicFieldsCard title={welcomeStrings.formTitle} />
       <Hint isCentered>{welcomeStrings.termsLater}</Hint>
+      <Button
+        variant="text"
+        icon="backup-restore"
+        label={backupStrings.restore}
+        onPress={restoreBackup}
+      />
     </FormScreen>
   );
 }

@@ -17,3 +17,12 @@ export async function listCorruptCopyKeys(storage) {
   const keys = await storage.getAllKeys();
   return keys.filter((key) => key.endsWith(CORRUPT_SUFFIX)).sort();
 }
+
+/** Returns one text with every corrupt copy, verbatim, under a line that names its key. */
+export async function readCorruptCopies(storage) {
+  const keys = await listCorruptCopyKeys(storage);
+  const sections = await Promise.all(
+    keys.map(async (key) => `# ${key}\n${await storage.getItem(key)}\n`),
+  );
+  return sections.join('\n');
+}
