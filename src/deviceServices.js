@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { AndroidDateTimePicker } from './components/dateTimePicker/AndroidDateTimePicker.js';
 import { IosDateTimePicker } from './components/dateTimePicker/IosDateTimePicker.js';
 import { getDeviceLocale } from './services/deviceLocale.js';
+import { fileExporter } from './services/fileExporter.js';
 import { pickFile } from './services/filePicker.js';
 import { playSelectionHaptic } from './services/haptics.js';
 import { systemAppearance } from './services/systemAppearance.js';
@@ -14,6 +15,7 @@ export const deviceServices = {
   storage: AsyncStorage,
   clock: systemClock,
   createId: randomUUID,
+  fileExporter,
   getDeviceLocale,
   pickFile,
   playSelectionHaptic,

@@ -3,6 +3,7 @@ import { encodeEntries } from '../../src/services/storage/repository.js';
 import { createFakeStorage } from '../fakeStorage.js';
 import { createSampleData } from '../samples/sampleData.js';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.js';
+import { browserFileExporter } from './browserFileExporter.js';
 import { pickBrowserFile } from './browserFilePicker.js';
 
 /**
@@ -13,6 +14,7 @@ export function createBrowserServices() {
   const sampleName = new URLSearchParams(window.location.search).get('sample');
   return {
     DateTimePicker: BrowserDateTimePicker,
+    fileExporter: browserFileExporter,
     getDeviceLocale: getBrowserLocale,
     pickFile: pickBrowserFile,
     systemAppearance: browserAppearance,
