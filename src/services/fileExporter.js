@@ -21,7 +21,8 @@ export const fileExporter = {
 
   async shareText({ fileName, text, mimeType }) {
     const file = new File(resetTransferDirectory(), fileName);
-    file.write(text);
+    // Bytes, so that no native string conversion can drop a byte order mark.
+    file.write(new TextEncoder().encode(text));
     await shareFile(file, mimeType);
   },
 
