@@ -19,6 +19,7 @@ import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { CrashScreen } from './src/screens/startup/CrashScreen.js';
 import { LoadErrorScreen } from './src/screens/startup/LoadErrorScreen.js';
 import { LoadingScreen } from './src/screens/startup/LoadingScreen.js';
+import { WidgetPublisher } from './src/widgets/WidgetPublisher.js';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, ...ICON_FONT };
 
@@ -63,6 +64,7 @@ function AppContent() {
           <RootNavigator />
         </DialogProvider>
       </OverlayHost>
+      <WidgetPublisher />
     </SelectionProvider>
   );
 }

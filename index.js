@@ -2,11 +2,16 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './App.js';
 import { deviceServices } from './src/deviceServices.js';
+// eslint-disable-next-line import/extensions -- Metro selects the .ios.js or .android.js file.
+import { registerWidgets } from './src/widgets/registerWidgets';
+
+// Android also runs this module without a screen, to refresh a widget.
+const services = { ...deviceServices, widgetBridge: registerWidgets(deviceServices) };
 
 preventAutoHideAsync();
 
 function Root() {
-  return <App services={deviceServices} />;
+  return <App services={services} />;
 }
 
 registerRootComponent(Root);
