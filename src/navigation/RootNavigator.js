@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
@@ -6,6 +10,7 @@ import { useLoadStatus, useSchedule, useSettings } from '../contexts/DataContext
 import { DaySheetScreen } from '../screens/daySheet/DaySheetScreen.js';
 import { STACK_SCREENS } from './stackScreens.js';
 import { TabNavigator } from './TabNavigator.js';
+import { useDeepLinks } from './useDeepLinks.js';
 import { useStackOptions } from './useStackOptions.js';
 
 const Stack = createStackNavigator();
@@ -30,9 +35,11 @@ export function RootNavigator() {
 const RootStack = memo(function RootStack({ isFirstLaunch }) {
   const theme = useNavigationTheme();
   const screenOptions = useStackOptions();
+  const navigationRef = useNavigationContainerRef();
+  useDeepLinks(navigationRef);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator screenOptions={screenOptions}>
         {isFirstLaunch ? (
           <Stack.Screen
