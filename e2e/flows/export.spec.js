@@ -22,3 +22,25 @@ test("a pay period's PDF and spreadsheet have the calendar's total", async ({ ap
   expect(download.suggestedFilename()).toBe('Shifts-Riverside-ICU-Jan-3-16-2027.csv');
   expect(records.at(-1)['Estimated gross ($)']).toBe(expectedTotal.replace(/[$,]/g, ''));
 });
+
+test('a crowded six-week month fits the smallest printable area', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open('crowded');
+  await app.press('Settings', /^Export PDF/, 'Share PDF');
+  const html = await page.locator('#print-frame').getAttribute('srcdoc');
+
+  // The width of A4 and the height of Letter, inside the margins, in WebKit's print pixels.
+  const printableArea = { width: 654, height: 900 };
+  const printPage = await context.newPage();
+  await printPage.setViewportSize(printableArea);
+  await printPage.setContent(html);
+
+  await expect(printPage.locator('.calendar')).toBeInViewport({ ratio: 1 });
+  const clippedDayCount = await printPage
+    .locator('.day')
+    .evaluateAll((days) => days.filter((day) => day.scrollHeight > day.clientHeight).length);
+  expect(clippedDayCount).toBe(0);
+});

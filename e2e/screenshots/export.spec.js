@@ -20,6 +20,7 @@ test('export with invalid dates', async ({ app }) => {
   await app.captureScreen('export-no-shared-period');
   await app.press('Choose dates');
   await app.pickValue(/^Last day/, '2029-06-30');
+  await app.press('Share PDF');
   await app.captureScreen('export-invalid');
 });
 

@@ -10,17 +10,17 @@ export const exportStrings = {
   formats: {
     pdf: {
       name: 'PDF',
-      hint: 'A color calendar and a list of shifts, to print or send.',
+      hint: 'A color calendar and shift list to print.',
       submit: 'Share PDF',
     },
     ics: {
       name: 'Calendar file',
-      hint: "An .ics file for your calendar or a partner's. It never holds pay.",
+      hint: 'An .ics file for any calendar app.',
       submit: 'Share calendar file',
     },
     csv: {
       name: 'Spreadsheet',
-      hint: 'A CSV file with a row for each shift, for Excel, Numbers or Sheets.',
+      hint: 'A CSV file for Excel or Sheets.',
       submit: 'Share spreadsheet',
     },
   },
@@ -43,12 +43,11 @@ export const exportStrings = {
   include: 'Include',
   includeHint: 'Anyone with the file sees it',
   pay: 'Pay',
-  payHint: 'Estimated gross for each shift',
+  payHint: 'Estimated gross',
   notes: 'Notes',
-  notesHint: 'What you wrote on each shift',
+  notesHint: 'Your notes on shifts',
   alert: 'Alert before each shift',
   alertHint: 'Some calendar apps use their own alerts instead.',
-  noAlert: 'No alert',
   contents({ includesPay, includesNotes }) {
     if (includesPay) return includesNotes ? 'With pay and notes' : 'With pay, no notes';
     return includesNotes ? 'With notes, no pay' : 'No pay or notes';

@@ -68,7 +68,7 @@ export function renderTotalsTable({ range, rows, totals }, options) {
     renderTotalsRow(getWorkplaceName(workplace), summarizeRows(group), options),
   );
 
-  return html`<section class="table totals">
+  return html`<section class="table">
     <header><h2>${joinDetails(exportFileStrings.totals, formatRangeTitle(range))}</h2></header>
     <div class="row header-row">
       <p class="text">${commonStrings.workplace}</p>

@@ -20,6 +20,8 @@ export const STYLE_ELEMENT = html`<style>
     print-color-adjust: exact;
   }
   body {
+    /* A4 is not a whole number of pixels wide, which would clip the outer border. */
+    padding: 0 1px;
     color: var(--text);
     font:
       11px/15px -apple-system,
