@@ -4,11 +4,8 @@ import { joinSpoken } from '../i18n/formatText.js';
 
 const VISIBILITY_MILLISECONDS = { plain: 5000, withAction: 8000 };
 
-let lastTone = null;
-
 /** `tone` is "success", "warning" or "error". `action` is an optional `{ label, onPress }`. */
 export function showToast({ tone = 'success', message, detail, action }) {
-  lastTone = tone;
   AccessibilityInfo.announceForAccessibility(joinSpoken(message, detail));
   Toast.show({
     type: 'message',
@@ -18,11 +15,5 @@ export function showToast({ tone = 'success', message, detail, action }) {
 }
 
 export function hideToast() {
-  lastTone = null;
   Toast.hide();
-}
-
-/** Hides an error that a later success has made untrue. Other toasts stay. */
-export function hideErrorToast() {
-  if (lastTone === 'error') hideToast();
 }

@@ -2,7 +2,7 @@
 export const SHIFT_ICONS = {
   Day: 'white-balance-sunny',
   Night: 'moon-waning-crescent',
-  Hour12: 'clock-time-twelve',
+  Hour12: 'clock',
   Hour8: 'clock-time-eight',
   OT: 'lightning-bolt',
   OnCall: 'phone',

@@ -1,4 +1,4 @@
-import { hideErrorToast, showToast } from '../components/showToast.js';
+import { showToast } from '../components/showToast.js';
 import { revertChange } from '../domain/revertChange.js';
 import { backupStrings } from '../i18n/backupStrings.js';
 import { commonStrings } from '../i18n/commonStrings.js';
@@ -24,7 +24,6 @@ export function createDataActions(repository, dispatch) {
     try {
       const change = await repository.updateData(transform);
       dispatch({ type: 'saveSucceeded', data: change.after });
-      hideErrorToast();
       return change;
     } catch (error) {
       showSaveError(error);

@@ -2,6 +2,7 @@ import { formatCount } from './formatNumbers.js';
 
 export const daySheetStrings = {
   empty: 'No shifts on this day',
+  cancelledCount: (count) => `${count} cancelled`,
   move: 'Move',
   moveTo: 'Move to',
   cancelShift: 'Cancel shift',

@@ -77,7 +77,6 @@ export const payPeriodStrings = {
   paydayHint: 'Optional. Paydays are marked on your calendar.',
   paydayExample: (date) => `The current period pays on ${date}.`,
   workweek: 'Workweek starts on',
-  workweekWithPeriod: 'Same day as the period',
   workweekHint: 'Weekly overtime is counted from this day.',
   appliesToAllDates: 'These settings apply to all dates, past and future.',
 };
@@ -96,8 +95,8 @@ export const differentialStrings = {
   repeats: 'Repeats',
   daily: 'Every day',
   weekly: 'Once a week',
-  fromDay: 'First day',
-  untilDay: 'Last day',
+  fromDay: 'Starts on',
+  untilDay: 'Ends on',
   remove: 'Remove this differential',
 };
 

@@ -59,6 +59,7 @@ export const workplaceStrings = {
   deleteWithShifts: (shiftCount) => `Delete it and ${formatCount(shiftCount, 'shift')}`,
   lostTitle: (counts) => `${formatRecordCounts(counts)} without a workplace`,
   lostMessage: "Their workplace couldn't be read, so they earn nothing until you assign one.",
+  lostExample: (title, date) => `One is the ${title} shift on ${date}.`,
   assign: 'Assign to a workplace',
   assignMessage: (counts) => `Choose the workplace for ${formatRecordCounts(counts)}.`,
   assigned: (name) => `Assigned to ${name}`,

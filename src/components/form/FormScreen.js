@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { Button } from '../Button.js';
 import { ScrollContent } from '../ScrollContent.js';
+import { hideToast } from '../showToast.js';
 import { StackScreen } from '../StackScreen.js';
 import { FieldScrollerContext, useFormScroll } from './useFormScroll.js';
 
@@ -40,6 +41,8 @@ function SubmitButton({ form, label, onSubmit }) {
 
   function handlePress() {
     Keyboard.dismiss();
+    // An earlier error or Undo offer does not apply to what is saved now.
+    hideToast();
     submitForm();
   }
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { getPayday } from '../../domain/pay/payPeriods.js';
-import { estimateTakeHomePay } from '../../domain/pay/payStubs.js';
+import { estimateTakeHomePay, findPayStub } from '../../domain/pay/payStubs.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
 import { joinDetails } from '../../i18n/formatText.js';
@@ -24,9 +24,8 @@ export function usePaycheckDates({ workplace, period }) {
 
 /** The pay lines of `paycheck`, `{ workplace, period, earnings }`, with take-home and stub check. */
 export function PaycheckBreakdown({ paycheck, hasTotal }) {
-  const { workplace, earnings } = paycheck;
+  const { earnings } = paycheck;
   const { formatCurrency } = useFormatters();
-  const takeHomePay = estimateTakeHomePay(useSchedule(), workplace.id, earnings);
   const hasLines = earnings.lines.length > 0;
 
   return (
@@ -39,16 +38,30 @@ export function PaycheckBreakdown({ paycheck, hasTotal }) {
           value={formatCurrency(earnings.grossPay)}
         />
       )}
-      {hasLines && takeHomePay && (
-        <>
-          <Divider />
-          <ValueRow label={earningsStrings.takeHome} value={formatCurrency(takeHomePay)} />
-        </>
-      )}
+      {hasLines && <TakeHomeRow paycheck={paycheck} />}
       <View>
         <Divider />
         <PayStubLink paycheck={paycheck} />
       </View>
+    </>
+  );
+}
+
+/** The net on this period's stub, or else an estimate from the latest stub that has one. */
+function TakeHomeRow({ paycheck: { workplace, period, earnings } }) {
+  const schedule = useSchedule();
+  const { formatCurrency } = useFormatters();
+  const netPay = findPayStub(schedule, workplace.id, period)?.netPay;
+  const amount = netPay ?? estimateTakeHomePay(schedule, workplace.id, earnings);
+  if (!amount) return null;
+
+  return (
+    <>
+      <Divider />
+      <ValueRow
+        label={netPay ? earningsStrings.stubTakeHome : earningsStrings.takeHome}
+        value={formatCurrency(amount)}
+      />
     </>
   );
 }

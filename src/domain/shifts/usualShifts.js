@@ -43,7 +43,7 @@ function listLearnedShifts(schedule, workplaceIds) {
         .map((template) => createUsualShift(rotation.workplaceId, template)),
     );
 
-  // The sort is stable, so among equally frequent templates the most recent comes first.
+  // Samples are newest first and the sort is stable, so the latest break and order prevail.
   return [...groupBy([...shiftSamples, ...rotationSamples], (sample) => sample.key).values()]
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_LEARNED_SHIFT_COUNT)
@@ -51,8 +51,7 @@ function listLearnedShifts(schedule, workplaceIds) {
 }
 
 function createUsualShift(workplaceId, template) {
-  const { type, startTime, endTime, breakMin, onCallRate } = template;
-  const key = [workplaceId, type, startTime, endTime, breakMin, onCallRate].join('|');
+  const key = [workplaceId, template.type, template.startTime, template.endTime].join('|');
   return { key, workplaceId, template };
 }
 

@@ -15,7 +15,7 @@ export function listActiveWorkplaces(schedule, workplaceId) {
   return listWorkplaces(schedule, workplaceId).filter((workplace) => workplace.archivedAt === null);
 }
 
-/** Returns `{ workplaceId, shiftCount, rotationCount }` for each id that has no workplace. */
+/** Returns `{ workplaceId, lastShift, shiftCount, rotationCount }` per id without a workplace. */
 export function listLostWorkplaces(schedule) {
   const knownIds = new Set(schedule.workplaces.map((workplace) => workplace.id));
   const groupOrphans = (records) =>
@@ -28,6 +28,7 @@ export function listLostWorkplaces(schedule) {
 
   return [...new Set([...shiftGroups.keys(), ...rotationGroups.keys()])].map((workplaceId) => ({
     workplaceId,
+    lastShift: shiftGroups.get(workplaceId)?.at(-1),
     shiftCount: shiftGroups.get(workplaceId)?.length ?? 0,
     rotationCount: rotationGroups.get(workplaceId)?.length ?? 0,
   }));

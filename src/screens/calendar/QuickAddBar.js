@@ -15,7 +15,7 @@ import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { calendarStrings } from '../../i18n/calendarStrings.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
-import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
+import { joinSpoken } from '../../i18n/formatText.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
 
 /** Replaces the footer and the tab bar during quick add. `quickAdd` comes from `useQuickAdd`. */
@@ -80,13 +80,24 @@ function UsualShiftTile({ usualShift: { template, workplaceId }, ...props }) {
     >
       <ShiftIcon shift={template} workplace={workplace} />
       <View>
-        <View style={styles.tileTitle}>
+        <View style={styles.tileRow}>
           <FittedText variant="label">{typeName}</FittedText>
-          <ColorDot color={workplace.color} />
+          <FittedText variant="small" color="onSurfaceVariant">
+            {times}
+          </FittedText>
         </View>
-        <FittedText variant="small" color="onSurfaceVariant">
-          {joinDetails(times, breakText)}
-        </FittedText>
+        <View style={styles.tileRow}>
+          <ColorDot color={workplace.color} />
+          <Text
+            variant="small"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            style={styles.workplaceName}
+          >
+            {workplace.name}
+          </Text>
+        </View>
       </View>
     </OptionTile>
   );
@@ -117,5 +128,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     borderRadius: RADIUS.lg,
   },
-  tileTitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  tileRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  workplaceName: { maxWidth: 96 },
 });

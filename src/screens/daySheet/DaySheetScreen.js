@@ -10,6 +10,7 @@ import { useSelectionActions, useWorkplaceFilter } from '../../contexts/Selectio
 import { sumAmounts } from '../../domain/money.js';
 import { calculateShiftEarnings } from '../../domain/pay/calculateEarnings.js';
 import { listShifts } from '../../domain/shifts/listShifts.js';
+import { isCancelled } from '../../domain/shifts/shiftStatus.js';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { daySheetStrings } from '../../i18n/daySheetStrings.js';
@@ -28,7 +29,12 @@ export function DaySheetScreen({ navigation, route }) {
   const { entries, hiddenCount } = useDayEntries(date);
 
   const grossPay = sumAmounts(entries.map((entry) => entry.earnings.grossPay));
-  const summary = joinDetails(shiftStrings.shiftCount(entries.length), formatCurrency(grossPay));
+  const cancelledCount = entries.filter((entry) => isCancelled(entry.shift)).length;
+  const summary = joinDetails(
+    cancelledCount < entries.length && shiftStrings.shiftCount(entries.length - cancelledCount),
+    cancelledCount > 0 && daySheetStrings.cancelledCount(cancelledCount),
+    formatCurrency(grossPay),
+  );
 
   return (
     <Sheet

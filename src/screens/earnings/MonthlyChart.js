@@ -48,9 +48,21 @@ function MonthBar({ month, earnings, maxAmount }) {
         {!earnedPay.isZero() && <BarSegment isEarned width={getWidth(earnedPay)} />}
         {!scheduledPay.isZero() && <BarSegment width={getWidth(scheduledPay)} />}
       </View>
-      <FittedText variant="captionStrong" isTabular style={styles.amount}>
-        {formatCurrency(earnings.grossPay)}
-      </FittedText>
+      <View style={styles.amount}>
+        <FittedText variant="captionStrong" isTabular>
+          {formatCurrency(earnings.grossPay)}
+        </FittedText>
+        {/* The widest amount, at zero height, gives every row's column the same width. */}
+        <FittedText
+          aria-hidden
+          variant="captionStrong"
+          isTabular
+          adjustsFontSizeToFit={false}
+          style={styles.sizer}
+        >
+          {formatCurrency(maxAmount)}
+        </FittedText>
+      </View>
     </View>
   );
 }
@@ -76,7 +88,8 @@ const styles = StyleSheet.create({
   monthName: { width: 32 },
   track: { flex: 1, flexDirection: 'row', gap: 1 },
   segment: { height: BAR_HEIGHT, borderWidth: 1, borderRadius: SPACING.xs },
-  amount: { width: 92, textAlign: 'right' },
+  amount: { alignItems: 'flex-end' },
+  sizer: { height: 0, opacity: 0 },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -50,9 +50,7 @@ export function PeriodView() {
         onReset={isInRange(today, range) ? null : () => setSteppedDate(null)}
       />
       <NumberTiles tiles={listPeriodTiles(earnings)} />
-      {!isPayPeriod && (
-        <WorkplaceTotalsCard title={earningsStrings.weekByWorkplace} totals={workplaceTotals} />
-      )}
+      {!isPayPeriod && <WorkplaceTotalsCard totals={workplaceTotals} />}
       {!isPayPeriod && paychecks.length > 1 && <Hint>{earningsStrings.ownPeriods}</Hint>}
       {paychecks.map((paycheck) => (
         <PaycheckCard

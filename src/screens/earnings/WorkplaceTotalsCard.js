@@ -8,10 +8,10 @@ import { formatHours } from '../../i18n/formatNumbers.js';
 import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
 
 /** `totals` lists `{ workplace, earnings }`. An empty list renders nothing. */
-export function WorkplaceTotalsCard({ title, totals }) {
+export function WorkplaceTotalsCard({ totals }) {
   if (totals.length === 0) return null;
   return (
-    <Card title={title} isList>
+    <Card title={earningsStrings.byWorkplace} isList>
       {totals.map((total) => (
         <WorkplaceTotalRow key={total.workplace.id} {...total} />
       ))}

@@ -53,7 +53,7 @@ export function YearView() {
       ) : (
         <MonthlyChart months={months} />
       )}
-      <WorkplaceTotalsCard title={earningsStrings.byWorkplace} totals={workplaceTotals} />
+      <WorkplaceTotalsCard totals={workplaceTotals} />
     </ScrollContent>
   );
 }

@@ -2,16 +2,16 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Card } from '../../components/Card.js';
 import { ChoiceChips } from '../../components/ChoiceChips.js';
-import { ChoiceField } from '../../components/form/ChoiceField.js';
 import { DateTimeField } from '../../components/form/DateTimeField.js';
 import { createIntegerField } from '../../components/form/fieldSchemas.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { TextField } from '../../components/form/TextField.js';
 import { setFormValues } from '../../components/form/useSchemaForm.js';
+import { Hint } from '../../components/Hint.js';
 import { Notice } from '../../components/Notice.js';
 import { useToday } from '../../contexts/ClockContext.js';
 import { useSettings } from '../../contexts/DataContext.js';
-import { getMonth, getWeekRange } from '../../domain/dates.js';
+import { getMonth, getWeekday, getWeekRange } from '../../domain/dates.js';
 import { getPayday, getPayPeriod } from '../../domain/pay/payPeriods.js';
 import { dateSchema, weekdaySchema } from '../../domain/valueSchemas.js';
 import {
@@ -21,14 +21,13 @@ import {
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { payPeriodStrings } from '../../i18n/termsStrings.js';
 import { useDraftForm } from './useDraftForm.js';
-import { useWeekdayOptions } from './useWeekdayOptions.js';
+import { WeekdayField } from './WeekdayField.js';
 import { useDraftTerms } from './WorkplaceDraftContext.js';
 
 const TYPE_OPTIONS = PAY_PERIOD_TYPES.map((value) => ({
   value,
   label: payPeriodStrings.types[value],
 }));
-const FOLLOW_PERIOD_OPTION = { value: null, label: payPeriodStrings.workweekWithPeriod };
 
 function createSchema() {
   return z.object({
@@ -47,7 +46,6 @@ export function PayPeriodScreen() {
   const { weekStart } = useSettings();
   const today = useToday();
   const { formatDate, formatDateRange } = useFormatters();
-  const weekdayOptions = useWeekdayOptions();
   const { terms: workplace, updateTerms } = useDraftTerms();
   const { form, schema, screenProps } = useDraftForm(
     createSchema,
@@ -109,16 +107,12 @@ export function PayPeriodScreen() {
         />
       </Card>
       <Card title={payPeriodStrings.workweek}>
-        <ChoiceField
+        <WeekdayField
           name="workweekStartWeekday"
           label={payPeriodStrings.workweek}
-          options={
-            isMonthBased(values.payPeriod)
-              ? weekdayOptions
-              : [FOLLOW_PERIOD_OPTION, ...weekdayOptions]
-          }
-          hint={payPeriodStrings.workweekHint}
+          impliedWeekday={getWeekday(values.periodAnchor)}
         />
+        <Hint>{payPeriodStrings.workweekHint}</Hint>
       </Card>
       <Notice message={payPeriodStrings.appliesToAllDates} />
     </FormScreen>

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { ChoiceChips } from '../../../components/ChoiceChips.js';
-import { ChoiceField } from '../../../components/form/ChoiceField.js';
 import { DateTimeField } from '../../../components/form/DateTimeField.js';
 import { createAmountField, createNameField } from '../../../components/form/fieldSchemas.js';
 import { FormScreen } from '../../../components/form/FormScreen.js';
@@ -12,7 +11,7 @@ import { setFormValues } from '../../../components/form/useSchemaForm.js';
 import { findById, removeById, upsertById } from '../../../domain/records.js';
 import { differentialStrings, termsStrings } from '../../../i18n/termsStrings.js';
 import { useDraftForm } from '../useDraftForm.js';
-import { useWeekdayOptions } from '../useWeekdayOptions.js';
+import { WeekdayField } from '../WeekdayField.js';
 import { useDraftTerms } from '../WorkplaceDraftContext.js';
 import { DifferentialAmountFields } from './DifferentialAmountFields.js';
 import { allowPercentSign, MAX_TERM_NAME_LENGTH, toAmountText } from './termFields.js';
@@ -44,7 +43,6 @@ function createSchema(currency) {
 export function DifferentialScreen({ route }) {
   const { termsIndex, differential } = route.params;
   const { terms, updateTerms } = useDraftTerms(termsIndex);
-  const weekdayOptions = useWeekdayOptions();
   const { form, leaveForm, screenProps } = useDraftForm(
     createSchema,
     { ...differential, amount: toAmountText(differential.amount, differential.kind) },
@@ -77,21 +75,9 @@ export function DifferentialScreen({ route }) {
           onChange={handleRepeatChange}
         />
         <DateTimeField name="startTime" mode="time" label={termsStrings.from} />
-        {isWeekly && (
-          <ChoiceField
-            name="startWeekday"
-            label={differentialStrings.fromDay}
-            options={weekdayOptions}
-          />
-        )}
+        {isWeekly && <WeekdayField name="startWeekday" label={differentialStrings.fromDay} />}
         <DateTimeField name="endTime" mode="time" label={termsStrings.until} />
-        {isWeekly && (
-          <ChoiceField
-            name="endWeekday"
-            label={differentialStrings.untilDay}
-            options={weekdayOptions}
-          />
-        )}
+        {isWeekly && <WeekdayField name="endWeekday" label={differentialStrings.untilDay} />}
       </Card>
       {findById(terms.differentials, differential.id) && (
         <Button
