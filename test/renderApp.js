@@ -2,11 +2,12 @@ import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App.js';
 import { createFakeStorage } from '../dev/fakeStorage.js';
 import { settingsSchema } from '../src/domain/settingsSchema.js';
-import { createRepository, encodeEntries } from '../src/services/storage/repository.js';
+import { encodeEntries } from '../src/services/storage/repository.js';
 import { buildSchedule } from './builders.js';
 import { captureDeviceListeners } from './deviceEvents.js';
 import { createFakeServices } from './fakeServices.js';
 import { flushUpdates } from './flushUpdates.js';
+import { openRepository } from './openRepository.js';
 
 /** A Tuesday, in the week of January 10–16 and the pay period of January 3–16. */
 export const DEFAULT_NOW = '2027-01-12T15:00:00-05:00';
@@ -42,6 +43,5 @@ export async function restartApp({ storage }) {
 
 /** Returns the `{ schedule, settings }` that a launch would load from `storage`. */
 export async function readStoredData({ storage }) {
-  const repository = createRepository(createFakeStorage(storage.values), settingsSchema.parse({}));
-  return (await repository.loadData()).data;
+  return (await openRepository(createFakeStorage(storage.values))).data;
 }

@@ -1,3 +1,4 @@
+import { getOffsetChange } from '../shifts/shiftTiming.js';
 import { getOffsetMinutes, MINUTES_PER_DAY, toEpochMinute } from '../times.js';
 
 const OFFSET_CHANGE_MINUTE_OF_DAY = 120;
@@ -9,7 +10,7 @@ const OFFSET_CHANGE_MINUTE_OF_DAY = 120;
  */
 export function listPaidIntervals(shift) {
   const startOffset = getOffsetMinutes(shift.start);
-  const offsetChange = getOffsetMinutes(shift.end) - startOffset;
+  const offsetChange = getOffsetChange(shift);
 
   // These minutes are all on the start offset's clock.
   const start = toEpochMinute(shift.start) + startOffset;

@@ -17,6 +17,11 @@ export function getElapsedMinutes({ start, end }) {
   return toEpochMinute(end) - toEpochMinute(start);
 }
 
+/** Returns the minutes by which the clocks go forward during the shift; usually 0. */
+export function getOffsetChange({ start, end }) {
+  return start.slice(-6) === end.slice(-6) ? 0 : getOffsetMinutes(end) - getOffsetMinutes(start);
+}
+
 export function getPaidMinutes(shift) {
   return getElapsedMinutes(shift) - shift.breakMin;
 }
@@ -42,9 +47,8 @@ export function getLocalTiming(shift) {
 /** Returns "endNotAfterStart", "durationTooLong", "breakTooLong", or null when valid. */
 export function findTimingError(shift) {
   const elapsedMinutes = getElapsedMinutes(shift);
-  const offsetChange = getOffsetMinutes(shift.end) - getOffsetMinutes(shift.start);
   if (elapsedMinutes <= 0) return 'endNotAfterStart';
-  if (elapsedMinutes + offsetChange > MINUTES_PER_DAY) return 'durationTooLong';
+  if (elapsedMinutes + getOffsetChange(shift) > MINUTES_PER_DAY) return 'durationTooLong';
   if (shift.breakMin >= elapsedMinutes) return 'breakTooLong';
   return null;
 }
@@ -53,11 +57,18 @@ export function findTimingError(shift) {
 export function createTimestamps({ date, startTime, endTime }) {
   const start = createLocalTimestamp(date, startTime);
   const end = createLocalTimestamp(endTime > startTime ? date : addDays(date, 1), endTime);
-  if (getElapsedMinutes({ start, end }) > 0) return { start, end };
+  const elapsedMinutes = getElapsedMinutes({ start, end });
 
-  // Daylight saving skipped `startTime`, which moved `start` to or past `end`.
-  const duration = countMinutesUntil(startTime, endTime) * MILLISECONDS_PER_MINUTE;
-  return { start, end: toLocalTimestamp(Date.parse(start) + duration) };
+  if (elapsedMinutes <= 0) {
+    // Daylight saving skipped `startTime`, which moved `start` to or past `end`.
+    const duration = countMinutesUntil(startTime, endTime) * MILLISECONDS_PER_MINUTE;
+    return { start, end: toLocalTimestamp(Date.parse(start) + duration) };
+  }
+  if (elapsedMinutes + getOffsetChange({ start, end }) > MINUTES_PER_DAY) {
+    // Daylight saving skipped `endTime`, which moved `end` past 24 wall-clock hours.
+    return { start, end: convertToOffsetOf(end, start) };
+  }
+  return { start, end };
 }
 
 /**

@@ -11,8 +11,11 @@ import { useSchedule } from '../../contexts/DataContext.js';
 import { getWeekday, toLocalDate } from '../../domain/dates.js';
 import { findOverlappingShifts } from '../../domain/shifts/shiftOverlaps.js';
 import { isCancelled } from '../../domain/shifts/shiftStatus.js';
-import { getLocalStartDate, getPaidMinutes } from '../../domain/shifts/shiftTiming.js';
-import { getOffsetMinutes } from '../../domain/times.js';
+import {
+  getLocalStartDate,
+  getOffsetChange,
+  getPaidMinutes,
+} from '../../domain/shifts/shiftTiming.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { WEEKDAY_NAMES } from '../../i18n/formatDates.js';
 import { joinDetails } from '../../i18n/formatText.js';
@@ -48,7 +51,7 @@ function describeDuration(shift) {
 function TimingNotices({ shift }) {
   const { formatShiftTimes } = useFormatters();
   const [overlappingShift] = findOverlappingShifts(useSchedule(), shift);
-  const hasClockChange = getOffsetMinutes(shift.start) !== getOffsetMinutes(shift.end);
+  const hasClockChange = getOffsetChange(shift) !== 0;
 
   return (
     <>

@@ -1,0 +1,54 @@
+import * as fc from 'fast-check';
+import {
+  amountArbitrary,
+  dateArbitrary,
+  GENERATED_RANGE,
+  workplaceArbitrary,
+} from '../../../test/arbitraries.js';
+import { buildWorkplace } from '../../../test/builders.js';
+import { listDates } from '../dates.js';
+import { getStoredTerms } from '../pay/payTerms.js';
+import { applyTermsChange, haveDifferentTerms } from './termsHistory.js';
+
+function changeTerms(workplace, fields, effectiveDate) {
+  return applyTermsChange(workplace, { ...workplace, ...fields }, effectiveDate);
+}
+
+function buildRaisedWorkplace() {
+  return changeTerms(buildWorkplace(), { baseRate: '52' }, '2027-03-01');
+}
+
+test('a change affects only the edited term, and only from its date', () => {
+  fc.assert(
+    fc.property(
+      workplaceArbitrary,
+      amountArbitrary,
+      dateArbitrary,
+      (workplace, baseRate, effectiveDate) => {
+        fc.pre(baseRate !== workplace.baseRate);
+        const changed = changeTerms(workplace, { baseRate }, effectiveDate);
+        for (const date of listDates(GENERATED_RANGE)) {
+          const expectedTerms = {
+            ...getStoredTerms(workplace, date),
+            ...(date >= effectiveDate && { baseRate }),
+          };
+          expect(haveDifferentTerms(getStoredTerms(changed, date), expectedTerms)).toBe(false);
+        }
+      },
+    ),
+  );
+});
+
+test('correcting a raise from the same date adds no entry', () => {
+  const { previousTerms } = changeTerms(buildRaisedWorkplace(), { baseRate: '53' }, '2027-03-01');
+  expect(previousTerms).toMatchObject([{ effectiveEndDate: '2027-02-28', baseRate: '50' }]);
+});
+
+test('a change to all shifts keeps the history of other terms', () => {
+  const { previousTerms } = changeTerms(buildRaisedWorkplace(), { nightDiff: '5' }, null);
+  expect(previousTerms).toMatchObject([{ baseRate: '50', nightDiff: '5' }]);
+});
+
+test('a change to all shifts drops an entry that no longer differs', () => {
+  expect(changeTerms(buildRaisedWorkplace(), { baseRate: '55' }, null).previousTerms).toEqual([]);
+});
