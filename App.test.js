@@ -1,7 +1,6 @@
 // The product's acceptance checks for shifts, pay, workplaces, dark mode and offline use.
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { createFakeStorage } from './dev/fakeStorage.js';
 import { LIGHT_COLORS } from './src/constants/colors.js';
 import { DEFAULT_TYPE_COLORS, SHIFT_TYPES } from './src/domain/shifts/shiftTypes.js';
 import { buildClinic, buildJanuaryShifts, buildWorkplace } from './test/builders.js';
@@ -12,12 +11,8 @@ import {
   getWeekTotal,
   listBadgeColors,
 } from './test/calendarQueries.js';
-import { renderApp, restartApp } from './test/renderApp.js';
+import { renderApp, renderFreshInstall, restartApp } from './test/renderApp.js';
 import { fillField, pickValue, press } from './test/userActions.js';
-
-function renderFreshInstall() {
-  return renderApp({ services: { storage: createFakeStorage() } });
-}
 
 async function completeOnboarding() {
   const services = await renderFreshInstall();

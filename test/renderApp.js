@@ -35,6 +35,10 @@ export async function renderApp({ now = DEFAULT_NOW, services: overrides, ...dat
   return services;
 }
 
+export function renderFreshInstall(services) {
+  return renderApp({ services: { storage: createFakeStorage(), ...services } });
+}
+
 /** Simulates killing the app and launching it again on the same `storage`. */
 export async function restartApp({ storage }) {
   await act(async () => screen.unmount());
@@ -44,4 +48,8 @@ export async function restartApp({ storage }) {
 /** Returns the `{ schedule, settings }` that a launch would load from `storage`. */
 export async function readStoredData({ storage }) {
   return (await openRepository(createFakeStorage(storage.values))).data;
+}
+
+export async function readStoredShifts(services) {
+  return (await readStoredData(services)).schedule.shifts;
 }
