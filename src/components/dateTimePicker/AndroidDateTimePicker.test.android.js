@@ -5,8 +5,11 @@ import { renderApp } from '../../../test/renderApp.js';
 import { press } from '../../../test/userActions.js';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker.js';
 
-const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const openDialog = DateTimePickerAndroid.open;
 
 beforeEach(async () => {
   openDialog.mockClear();
