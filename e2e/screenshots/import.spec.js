@@ -1,0 +1,109 @@
+import {
+  buildCalendar,
+  buildLargeCalendar,
+  buildShiftEvent,
+  readRoster,
+} from '../../test/calendarFiles.js';
+import { chooseBrowserFile } from '../../test/chooseBrowserFile.js';
+import { test } from '../support/appFixture.js';
+
+const NIGHT = { startTime: '19:00', endTime: '07:30' };
+
+async function openFile({ app, page }, text, fileName) {
+  await app.press('Settings', /^Import a schedule/);
+  await chooseBrowserFile({ app, page }, 'Choose a file', { text, fileName });
+}
+
+async function scrollToEnd(page) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 3000);
+}
+
+test('import before a file, refused and reading', async ({ app, page }) => {
+  await app.open('typical');
+  await app.press('Settings', /^Import a schedule/);
+  await app.captureScreen('import-start');
+  await chooseBrowserFile({ app, page }, 'Choose a file', { text: '%PDF', fileName: 'March.pdf' });
+  await app.captureScreen('import-refused');
+  await page.evaluate(() => {
+    Blob.prototype.text = () => new Promise(() => {});
+  });
+  await chooseBrowserFile({ app, page }, 'Choose another file', { text: buildCalendar() });
+  await app.captureScreen('import-reading');
+});
+
+test('import with all-day, long and unreadable events', async ({ app, page }) => {
+  await app.open('oneWorkplace');
+  await openFile({ app, page }, readRoster('floating-feed.ics'));
+  await app.captureScreen('import-options');
+  await app.press('Review shifts');
+  await app.captureScreen('import-review-notices');
+  await app.press(/^Shift type for N,/);
+  await app.captureScreen('import-usual-shift');
+  await app.press(/^Night, /);
+  await scrollToEnd(page);
+  await app.captureScreen('import-unreadable');
+});
+
+test('import with long titles and overlaps', async ({ app, page }) => {
+  await app.open('typical');
+  await openFile(
+    { app, page },
+    readRoster('zoned-feed.ics'),
+    'Pediatric step-down unit schedule, spring 2027 (final).ics',
+  );
+  await app.captureScreen('import-options-long');
+  await app.press('Review shifts');
+  await app.captureScreen('import-review-long');
+  await app.press(/^Shift type for Pediatría/);
+  await app.captureScreen('import-type');
+});
+
+test('import with nothing in the range, too many events and many titles', async ({ app, page }) => {
+  await app.open('oneWorkplace');
+  await openFile({ app, page }, buildCalendar(buildShiftEvent('old', '2026-06-01')));
+  await app.captureScreen('import-empty-range');
+  await chooseBrowserFile({ app, page }, /^Change, /, { text: buildLargeCalendar(5001, 400) });
+  await app.captureScreen('import-too-many');
+  await app.pickValue(/^Last day/, '2027-09-19');
+  await app.press('Review shifts');
+  await app.captureScreen('import-many-titles');
+  await app.failStorageWrites();
+  await app.press('Import 5,000 shifts');
+  await app.captureScreen('import-save-failed');
+});
+
+test('importing again', async ({ app, page }) => {
+  const unchangedEvents = [
+    buildShiftEvent('a', '2027-01-18'),
+    buildShiftEvent('e', '2027-01-29', { title: 'OT pickup' }),
+  ];
+  const original = buildCalendar(
+    ...unchangedEvents,
+    buildShiftEvent('b', '2027-01-19'),
+    buildShiftEvent('c', '2027-01-22', NIGHT),
+    buildShiftEvent('d', '2027-01-23', NIGHT),
+  );
+  const revised = buildCalendar(
+    ...unchangedEvents,
+    buildShiftEvent('b', '2027-01-20'),
+    buildShiftEvent('c', '2027-01-22', { ...NIGHT, lines: ['STATUS:CANCELLED'] }),
+  );
+  await app.open('oneWorkplace');
+  await openFile({ app, page }, original);
+  await app.press('Review shifts');
+  await app.captureScreen('import-review');
+  await app.press('Import 5 shifts');
+  await app.captureScreen('import-done');
+  await page.goto('/');
+  await openFile({ app, page }, original);
+  await app.press('Review shifts');
+  await app.captureScreen('import-up-to-date');
+  await app.press('Done');
+  await openFile({ app, page }, revised);
+  await app.press('Review shifts');
+  await app.captureScreen('import-changes');
+  await scrollToEnd(page);
+  await app.press(/^No longer in this file/);
+  await app.captureScreen('import-removal');
+});

@@ -1,0 +1,69 @@
+// A "candidate" is one shift's worth of a calendar event. It has the event's fields, with its own
+// `key`, `start` and `end`, plus `eventKey`, `groupKey`, `date`, `partIndex`, `partCount` and
+// `guessedType`.
+import { addDays, listDates } from '../dates.js';
+import { findTimingError, getLocalStartDate, getPayDate } from '../shifts/shiftTiming.js';
+import {
+  createLocalTimestamp,
+  MILLISECONDS_PER_MINUTE,
+  MINUTES_PER_HOUR,
+  toLocalTime,
+  toLocalTimestamp,
+} from '../times.js';
+import { guessShiftType, suggestsCancellation } from './eventTitles.js';
+
+/** `events` come from `parseCalendarEvents`. */
+export function listImportCandidates(events) {
+  return events.flatMap((event) => {
+    const parts = event.isAllDay ? splitIntoDays(event) : splitIntoShifts(event);
+    const guessedType = event.declaredType ?? guessShiftType(event);
+    return parts.map(({ start, end }, partIndex) => ({
+      key: partIndex === 0 ? event.key : `${event.key}|part${partIndex + 1}`,
+      eventKey: event.key,
+      groupKey: `${event.isAllDay ? 'allDay' : 'timed'}|${event.title.toLowerCase()}`,
+      title: event.title,
+      date: getPayDate({ start }),
+      start,
+      end,
+      partIndex,
+      partCount: parts.length,
+      isAllDay: event.isAllDay,
+      isCancelled:
+        event.isCancelled || guessedType === 'Cancelled' || suggestsCancellation(event.title),
+      declaredType: event.declaredType,
+      guessedType,
+    }));
+  });
+}
+
+/** Returns the key of the event that the shift with `importKey` is, or is a part of. */
+export function getEventKey(importKey) {
+  return importKey.replace(/\|part\d+$/, '');
+}
+
+function splitIntoDays({ start, end }) {
+  const midnights = listDates({ startDate: start.slice(0, 10), endDate: end.slice(0, 10) }).map(
+    (date) => createLocalTimestamp(date, '00:00'),
+  );
+  return midnights.slice(1).map((midnight, index) => ({ start: midnights[index], end: midnight }));
+}
+
+/** Returns consecutive `{ start, end }` of at most 24 wall-clock hours each. */
+function splitIntoShifts({ start, end }) {
+  if (!isTooLong({ start, end })) return [{ start, end }];
+  const boundary = getLatestEnd(start);
+  return [{ start, end: boundary }, ...splitIntoShifts({ start: boundary, end })];
+}
+
+function getLatestEnd(start) {
+  let end = createLocalTimestamp(addDays(getLocalStartDate({ start }), 1), toLocalTime(start));
+  // Where daylight saving skips that time of day, `end` has moved past the limit.
+  while (isTooLong({ start, end })) {
+    end = toLocalTimestamp(Date.parse(end) - MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE);
+  }
+  return end;
+}
+
+function isTooLong(timestamps) {
+  return findTimingError(timestamps) === 'durationTooLong';
+}

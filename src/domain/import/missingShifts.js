@@ -1,0 +1,44 @@
+import { isInRange } from '../dates.js';
+import { sortShifts } from '../shifts/listShifts.js';
+import { hasStarted } from '../shifts/shiftStatus.js';
+import { getLocalStartDate } from '../shifts/shiftTiming.js';
+import { getEventKey } from './importCandidates.js';
+
+/**
+ * Returns the workplace's future imported shifts that lie within both `range` and the file's dates,
+ * and are not among `matchedShiftIds`. A shift whose event is unreadable is not missing.
+ */
+export function listMissingShifts(
+  schedule,
+  calendar,
+  { workplaceId, range, now, matchedShiftIds },
+) {
+  const { events, errors, fileRange } = calendar;
+  if (!fileRange) return [];
+  const eventKeys = new Set(events.map((event) => event.key));
+  const unreadablePrefixes = new Set(errors.map(({ uid, title }) => getKeyPrefix(uid ?? title)));
+
+  function isCoveredByFile(shift) {
+    const date = getLocalStartDate(shift);
+    // The last part of a shortened event can lie after the file's last start date.
+    if (eventKeys.has(getEventKey(shift.importKey))) return true;
+    return isInRange(date, range) && isInRange(date, fileRange);
+  }
+
+  return sortShifts(
+    schedule.shifts.filter(
+      (shift) =>
+        shift.workplaceId === workplaceId &&
+        shift.importKey !== null &&
+        !matchedShiftIds.has(shift.id) &&
+        !hasStarted(shift, now) &&
+        !unreadablePrefixes.has(getKeyPrefix(shift.importKey)) &&
+        isCoveredByFile(shift),
+    ),
+  );
+}
+
+/** A key starts with the event's UID, or with its title when it has none. */
+function getKeyPrefix(key) {
+  return key.split('|', 1)[0];
+}
