@@ -65,14 +65,14 @@ export function buildSixWeekRoster() {
   return buildCalendar(...events);
 }
 
-/** One-hour events, twenty a day from 2027-01-13, with `titleCount` distinct titles. */
+/** One-hour events, 03:00 to 23:00 each day from 2027-01-13, with `titleCount` distinct titles. */
 export function buildLargeCalendar(eventCount, titleCount = 1) {
   const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
   const events = Array.from({ length: eventCount }, (_, index) =>
     buildShiftEvent(`large-${index}`, addDays('2027-01-13', Math.floor(index / 20)), {
       title: `Unit ${(index % titleCount) + 1}`,
-      startTime: formatHour(index % 20),
-      endTime: formatHour((index % 20) + 1),
+      startTime: formatHour((index % 20) + 3),
+      endTime: formatHour((index % 20) + 4),
     }),
   );
   return buildCalendar(...events);

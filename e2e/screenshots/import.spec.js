@@ -70,6 +70,7 @@ test('import with nothing in the range, too many events and many titles', async 
   await app.captureScreen('import-many-titles');
   await app.failStorageWrites();
   await app.press('Import 5,000 shifts');
+  await page.getByText("Couldn't save — try again").waitFor();
   await app.captureScreen('import-save-failed');
 });
 

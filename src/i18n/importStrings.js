@@ -32,6 +32,10 @@ export const importStrings = {
       title: 'This isn’t a calendar file',
       message: 'Choose a file that ends in .ics. A PDF, spreadsheet, photo or .zip won’t work.',
     },
+    emptyFile: {
+      title: 'This file is empty',
+      message: 'The download may have stopped early. Export your schedule again.',
+    },
     fileTooLarge: {
       title: 'This file is too large',
       message: `The limit is ${MAX_FILE_MEGABYTES} MB. Export only your work calendar, or fewer months.`,
@@ -62,7 +66,7 @@ export const importStrings = {
   emptyFileTitle: 'No events to import',
   emptyFileMessage: 'Check that you exported the calendar that has your shifts.',
   newShifts: 'For new shifts',
-  breakHint: 'Left out of on-call time, and of shifts too short for it.',
+  breakHint: 'On-call and very short shifts get no break.',
   review: 'Review shifts',
 
   eventTitle: (title) => formatExcerpt(title) || 'No title',

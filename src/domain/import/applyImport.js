@@ -36,7 +36,7 @@ function createImportedShift(
     ...shift,
     id: createId(),
     workplaceId,
-    customName: toCustomName(candidate.title),
+    customName: toCustomName(candidate),
     breakMin: isOnCall ? 0 : fitBreak(breakMin, shift),
     onCallRate: isOnCall ? onCallRate : null,
     importKey: candidate.key,

@@ -11,7 +11,8 @@ const TIME_OF_DAY_TYPES = ['Day', 'Night'];
  * `choice` is its group's `{ type }` or `{ template }`, if any.
  */
 export function planCandidate(candidate, choice, { existing, activeTimesKeys, now }) {
-  const importedShift = existing.findImportedShift(candidate);
+  const importedShift =
+    existing.findImportedShift(candidate) ?? existing.findExportedShift(candidate);
   if (importedShift && hasSameTiming(importedShift, candidate)) {
     return planUpdate(importedShift, importedShift, candidate, now);
   }

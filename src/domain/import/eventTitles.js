@@ -33,8 +33,10 @@ export function suggestsCancellation(title) {
 }
 
 /** Returns null for a title that only repeats a type, so that the chip shows the start time. */
-export function toCustomName(title) {
+export function toCustomName({ title, declaredType }) {
   if (TYPE_NAME_ONLY.test(title)) return null;
-  const name = title.slice(0, MAX_CUSTOM_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
+  // An export from Twelves has the title "Type" or "Type · Name".
+  const fullName = declaredType ? title.replace(/^[^·]*(· ?)?/, '') : title;
+  const name = fullName.slice(0, MAX_CUSTOM_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
   return name.trim() || null;
 }

@@ -23,8 +23,10 @@ export function indexExistingShifts(schedule, workplaceId, candidates) {
     const candidate = candidatesByKey.get(shift.importKey);
     return candidate !== undefined && !hasSameTiming(shift, candidate);
   };
-  const unmovedShifts = listNearbyShifts(schedule, workplaceId, candidates).filter(
-    (shift) => !isMovedByFile(shift),
+  const nearbyShifts = listNearbyShifts(schedule, candidates);
+  const shiftsByExportUid = new Map(nearbyShifts.map((shift) => [`${shift.id}@twelves`, shift]));
+  const unmovedShifts = nearbyShifts.filter(
+    (shift) => shift.workplaceId === workplaceId && !isMovedByFile(shift),
   );
   const shiftsByTimes = groupBy(unmovedShifts, getTimesKey);
   const isCancelledByFile = (shift) => Boolean(candidatesByKey.get(shift.importKey)?.isCancelled);
@@ -39,6 +41,11 @@ export function indexExistingShifts(schedule, workplaceId, candidates) {
         shifts.find((shift) => hasSameTiming(shift, candidate))
       );
     },
+    /** Finds the unchanged shift, at any workplace, that Twelves exported as `candidate`. */
+    findExportedShift(candidate) {
+      const shift = shiftsByExportUid.get(candidate.key);
+      return shift && hasSameTiming(shift, candidate) ? shift : undefined;
+    },
     listShiftsWithTimes: (timestamps) => shiftsByTimes.get(getTimesKey(timestamps)) ?? [],
     isInFile: (shift) => candidatesByKey.has(shift.importKey),
     willBeCancelled,
@@ -52,12 +59,11 @@ export function hasSameTiming(shift, candidate) {
     : getTimesKey(shift) === getTimesKey(candidate);
 }
 
-function listNearbyShifts(schedule, workplaceId, candidates) {
+function listNearbyShifts(schedule, candidates) {
   if (candidates.length === 0) return [];
   const dates = candidates.map((candidate) => candidate.date);
   return listShiftsByPayDate(schedule, {
     startDate: addDays(dates.reduce(getEarlierDate), -SEARCH_MARGIN_DAYS),
     endDate: addDays(dates.reduce(getLaterDate), SEARCH_MARGIN_DAYS),
-    workplaceId,
   });
 }

@@ -1,5 +1,5 @@
 // A "candidate" is one shift's worth of a calendar event. It has the event's fields, with its own
-// `key`, `start` and `end`, plus `eventKey`, `groupKey`, `date`, `partIndex`, `partCount` and
+// `key`, `start` and `end`, plus `groupKey`, `date`, `partIndex`, `partCount` and
 // `guessedType`.
 import { addDays, listDates } from '../dates.js';
 import { findTimingError, getLocalStartDate, getPayDate } from '../shifts/shiftTiming.js';
@@ -19,7 +19,6 @@ export function listImportCandidates(events) {
     const guessedType = event.declaredType ?? guessShiftType(event);
     return parts.map(({ start, end }, partIndex) => ({
       key: partIndex === 0 ? event.key : `${event.key}|part${partIndex + 1}`,
-      eventKey: event.key,
       groupKey: `${event.isAllDay ? 'allDay' : 'timed'}|${event.title.toLowerCase()}`,
       title: event.title,
       date: getPayDate({ start }),
@@ -36,9 +35,10 @@ export function listImportCandidates(events) {
   });
 }
 
-/** Returns the key of the event that the shift with `importKey` is, or is a part of. */
-export function getEventKey(importKey) {
-  return importKey.replace(/\|part\d+$/, '');
+/** Returns the `{ eventKey, partIndex }` of the candidate that has the key `importKey`. */
+export function parseImportKey(importKey) {
+  const [eventKey, partNumber = 1] = importKey.split(/\|part(\d\d?)$/);
+  return { eventKey, partIndex: partNumber - 1 };
 }
 
 function splitIntoDays({ start, end }) {

@@ -1,8 +1,8 @@
-import { isInRange } from '../dates.js';
+import { addDays, isInRange } from '../dates.js';
 import { sortShifts } from '../shifts/listShifts.js';
 import { hasStarted } from '../shifts/shiftStatus.js';
 import { getLocalStartDate } from '../shifts/shiftTiming.js';
-import { getEventKey } from './importCandidates.js';
+import { parseImportKey } from './importCandidates.js';
 
 /**
  * Returns the workplace's future imported shifts that lie within both `range` and the file's dates,
@@ -19,9 +19,10 @@ export function listMissingShifts(
   const unreadablePrefixes = new Set(errors.map(({ uid, title }) => getKeyPrefix(uid ?? title)));
 
   function isCoveredByFile(shift) {
-    const date = getLocalStartDate(shift);
-    // The last part of a shortened event can lie after the file's last start date.
-    if (eventKeys.has(getEventKey(shift.importKey))) return true;
+    const { eventKey, partIndex } = parseImportKey(shift.importKey);
+    if (eventKeys.has(eventKey)) return true;
+    // Both ranges are of events' start dates, so a later part counts from its event's start.
+    const date = addDays(getLocalStartDate(shift), -partIndex);
     return isInRange(date, range) && isInRange(date, fileRange);
   }
 

@@ -16,8 +16,7 @@ export function ImportDraftProvider({ file, chooseFile, children }) {
   const navigation = useNavigation();
   const { currency } = useSettings();
   const filteredWorkplaceId = useWorkplaceFilter();
-  // The review keeps comparing with this schedule while it closes after the save.
-  const [schedule] = useState(useSchedule());
+  const schedule = useSchedule();
   const [choices, setChoices] = useState(() => new Map());
   const [selection, setSelection] = useState(() => new Map());
   const [defaultValues] = useState(() => {
@@ -40,7 +39,6 @@ export function ImportDraftProvider({ file, chooseFile, children }) {
   const draft = {
     fileName: file.name,
     chooseFile,
-    schedule,
     form,
     range,
     calendar,

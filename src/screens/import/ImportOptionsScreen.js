@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { setFormValues } from '../../components/form/useSchemaForm.js';
 import { Hint } from '../../components/Hint.js';
 import { BreakField, OnCallRateField } from '../../components/shiftForm/TemplateInputs.js';
 import { WorkplaceChips } from '../../components/WorkplaceChips.js';
+import { SPACING } from '../../constants/tokens.js';
+import { useSchedule } from '../../contexts/DataContext.js';
 import { hasOnCallEvents } from '../../domain/import/importPlan.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { FileCard } from './FileCard.js';
@@ -15,7 +18,8 @@ import { ImportRangeCard } from './ImportRangeCard.js';
 import { getRefusalCode } from './useCalendarFile.js';
 
 export function ImportOptionsScreen({ navigation }) {
-  const { schedule, form, calendar, choices, chooseFile } = useImportDraft();
+  const schedule = useSchedule();
+  const { form, calendar, choices, chooseFile } = useImportDraft();
   const [workplaceId, onCallRate] = useWatch({
     control: form.control,
     name: ['workplaceId', 'onCallRate'],
@@ -45,9 +49,13 @@ export function ImportOptionsScreen({ navigation }) {
       <ImportRangeCard />
       <Card title={importStrings.newShifts}>
         <BreakField />
-        <Hint>{importStrings.breakHint}</Hint>
+        <Hint style={styles.breakHint}>{importStrings.breakHint}</Hint>
         {(hasOnCall || onCallRate !== workplaceFields.onCallRate) && <OnCallRateField />}
       </Card>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  breakHint: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.xs },
+});

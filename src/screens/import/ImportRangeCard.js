@@ -1,6 +1,5 @@
 import { Card } from '../../components/Card.js';
 import { DateTimeField } from '../../components/form/DateTimeField.js';
-import { FieldRow } from '../../components/form/FieldRow.js';
 import { setFormValues } from '../../components/form/useSchemaForm.js';
 import { LinkButton } from '../../components/LinkButton.js';
 import { Notice } from '../../components/Notice.js';
@@ -19,22 +18,20 @@ export function ImportRangeCard() {
 
   return (
     <Card title={importStrings.dates} detail={!refusalCode && importStrings.eventCount(eventCount)}>
-      <FieldRow>
-        <DateTimeField
-          name="startDate"
-          mode="date"
-          label={importStrings.firstDay}
-          onChange={(date) => setFormValues(form, { endDate: getLaterDate(date, range.endDate) })}
-        />
-        <DateTimeField
-          name="endDate"
-          mode="date"
-          label={importStrings.lastDay}
-          onChange={(date) =>
-            setFormValues(form, { startDate: getEarlierDate(date, range.startDate) })
-          }
-        />
-      </FieldRow>
+      <DateTimeField
+        name="startDate"
+        mode="date"
+        label={importStrings.firstDay}
+        onChange={(date) => setFormValues(form, { endDate: getLaterDate(date, range.endDate) })}
+      />
+      <DateTimeField
+        name="endDate"
+        mode="date"
+        label={importStrings.lastDay}
+        onChange={(date) =>
+          setFormValues(form, { startDate: getEarlierDate(date, range.startDate) })
+        }
+      />
       {refusalCode && <Notice tone="error" {...importStrings.refusals[refusalCode]} />}
       {eventCount === 0 && <EmptyRangeNotice fileRange={calendar.fileRange} />}
       {!isSameRange(range, fullRange) && (

@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StackScreen } from '../../components/StackScreen.js';
-import { useDataActions } from '../../contexts/DataContext.js';
+import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
 import { useSelectionActions } from '../../contexts/SelectionContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { applyImport } from '../../domain/import/applyImport.js';
@@ -22,13 +22,18 @@ import { ReviewList } from './ReviewList.js';
 /** `route.params` are the valid values of the options form. */
 export function ImportReviewScreen({ route }) {
   const { workplaceId, breakMin, onCallRate } = route.params;
-  const { schedule, calendar, range, choices, setChoices, selection, leaveToCalendar } =
-    useImportDraft();
+  const { calendar, range, choices, setChoices, selection, leaveToCalendar } = useImportDraft();
   const { clock, createId } = useServices();
   const { updateSchedule } = useDataActions();
   const { showShift } = useSelectionActions();
   const [now] = useState(clock.getNow);
+  const isSavedRef = useRef(false);
   const [editedGroup, setEditedGroup] = useState(null);
+
+  // The plan is frozen from the save on, or it would turn into "already there" as the screen closes.
+  const [frozenSchedule, setFrozenSchedule] = useState(null);
+  const currentSchedule = useSchedule();
+  const schedule = frozenSchedule ?? currentSchedule;
 
   const workplace = findWorkplace(schedule, workplaceId);
   const groups = useMemo(
@@ -44,11 +49,18 @@ export function ImportReviewScreen({ route }) {
   }
 
   async function handleImport() {
+    // The button can still be tapped while the screen animates out.
+    if (isSavedRef.current) return;
+    setFrozenSchedule(schedule);
     const options = { workplaceId, breakMin, onCallRate, createId };
     const change = await updateSchedule((current) => applyImport(current, selectedItems, options), {
       undoMessage: importStrings.imported(countChanges(selectedItems)),
     });
-    if (!change) return;
+    if (!change) {
+      setFrozenSchedule(null);
+      return;
+    }
+    isSavedRef.current = true;
     showShift({ ...findNearestShift(selectedItems, now), workplaceId });
     leaveToCalendar();
   }

@@ -13,8 +13,11 @@ const DESIGN_SET = { ...ICAL.design.icalendar, value: { text: ICAL.design.icalen
 /** ical.js takes quadratic time in the number of a line's parameters. */
 const MAX_PARAMETER_COUNT = 64;
 
+const CONTROL_CHARACTERS = /[\0-\x08\x0E-\x1F\x7F]/g;
 const LINE_BREAKS = /[\r\n]+/;
 const LINE_NAME = /^[\w-]*/;
+/** Most lines have no parameter, escape or list, and so skip the slower general parser. */
+const PLAIN_LINE = /^[\w-]+:([^\\,]{0,200})$/;
 
 /** Returns `{ calendar, events, timeZones }`: the VCALENDAR, its VEVENTs and its VTIMEZONEs. */
 export function readComponents(icsText) {
@@ -50,7 +53,7 @@ export function readComponents(icsText) {
 function unfoldLines(icsText) {
   const lines = [];
   // `trim` also removes a byte order mark.
-  for (const line of icsText.trim().split(LINE_BREAKS)) {
+  for (const line of icsText.replace(CONTROL_CHARACTERS, '').trim().split(LINE_BREAKS)) {
     if (line[0] === ' ' || line[0] === '\t') lines[lines.length - 1] += line.slice(1);
     else lines.push(line);
   }
@@ -76,6 +79,9 @@ function closeComponent(openComponents, name) {
 }
 
 function parseProperty(line) {
+  const plainMatch = PLAIN_LINE.exec(line);
+  if (plainMatch) return { parameters: {}, values: [plainMatch[1].trim()] };
+
   if (line.split('=', MAX_PARAMETER_COUNT).length === MAX_PARAMETER_COUNT) {
     throw new InvalidComponentError('malformedLine', line);
   }

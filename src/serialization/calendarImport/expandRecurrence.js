@@ -5,6 +5,8 @@ import { MILLISECONDS_PER_MINUTE } from '../../domain/times.js';
 import { getWallClockDay, MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from './calendarTimes.js';
 
 const MONTHS_PER_YEAR = 12;
+/** Setting up a period takes about as long as examining this many days. */
+const STEPS_PER_PERIOD = 6;
 const ALL_MONTHS = listIntegers(1, MONTHS_PER_YEAR + 1);
 
 /** For each frequency: the index of the period that has a wall clock, and a period's epoch days. */
@@ -70,7 +72,7 @@ function expandPeriod(rule, index, consumeSteps) {
     return [rule.startWallClock + index * MILLISECONDS_PER_HOUR];
   }
   const days = PERIODS[rule.frequency].listDays(index, rule);
-  consumeSteps(days.length * rule.hours.length * rule.minutes.length);
+  consumeSteps(STEPS_PER_PERIOD + days.length * rule.hours.length * rule.minutes.length);
   const times = rule.hours.flatMap((hour) =>
     rule.minutes.map((minute) => hour * MILLISECONDS_PER_HOUR + minute * MILLISECONDS_PER_MINUTE),
   );

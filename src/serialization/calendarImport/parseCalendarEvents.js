@@ -35,6 +35,7 @@ function readCalendar(icsText, range) {
   if (new TextEncoder().encode(icsText).length > MAX_FILE_BYTES) {
     throw new CalendarRefusalError('fileTooLarge');
   }
+  if (icsText.trim() === '') throw new CalendarRefusalError('emptyFile');
   const { calendar, events: components, timeZones } = readComponents(icsText);
   const consumeSteps = createQuota(MAX_RECURRENCE_STEPS, 'unboundedRecurrence');
   const context = {

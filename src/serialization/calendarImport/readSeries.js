@@ -10,13 +10,16 @@ import { readEvent, readRecurrenceId } from './readEvent.js';
  * `context.errors`, and the start days of the others to `context.startDays`.
  */
 export function readSeries({ uid, masters, overrides }, context) {
+  const isUidReused =
+    masters.length > 1 &&
+    new Set(masters.map((master) => getLenientText(master, 'DTSTART'))).size > 1;
   let seriesDefinition;
 
   function readOccurrences(component, series, expandDefinition) {
     return catchInvalidComponent(
       () => {
         const definition = readEvent(component, context.getZone, series);
-        const needsDate = uid === null || masters.length > 1 || isRecurring(definition);
+        const needsDate = uid === null || isUidReused || isRecurring(definition);
         const occurrences = expandDefinition(definition);
         if (occurrences.length === 0) context.startDays.push(estimateDay(definition.start));
         return occurrences.map((occurrence) => ({

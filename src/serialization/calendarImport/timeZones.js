@@ -10,7 +10,7 @@ import { parseRecurrenceRule } from './recurrenceRule.js';
 const MILLISECONDS_PER_WEEK = DAYS_PER_WEEK * MILLISECONDS_PER_DAY;
 /** The longest time between two onsets of a yearly observance. */
 const MAX_ONSET_INTERVAL = 54 * MILLISECONDS_PER_WEEK;
-const STEPS_PER_INTL_LOOKUP = 20;
+const STEPS_PER_LOOKUP = 20;
 const UTC_OFFSET = /^([+-][01]\d):?([0-5]\d)(\d\d)?$/;
 
 /**
@@ -26,17 +26,15 @@ export function createZoneResolver(timeZoneComponents, consumeSteps) {
       ),
     ),
   );
-  const zones = new Map();
 
-  function findZone(timeZoneId) {
+  const findZone = memoizeByValue((timeZoneId) => {
     const definedZone = definedZones.get(timeZoneId);
     if (definedZone && !timeZoneId.includes('/')) return definedZone;
     return findIanaZone(timeZoneId, consumeSteps) ?? definedZone;
-  }
+  });
 
   return function getZone(timeZoneId) {
-    if (!zones.has(timeZoneId)) zones.set(timeZoneId, findZone(timeZoneId));
-    const zone = zones.get(timeZoneId);
+    const zone = findZone(timeZoneId);
     if (!zone) throw new InvalidComponentError('unknownTimeZone', timeZoneId);
     return zone;
   };
@@ -51,7 +49,7 @@ function findIanaZone(timeZoneId, consumeSteps) {
     return undefined;
   }
   return cacheByWeek((instant) => {
-    consumeSteps(STEPS_PER_INTL_LOOKUP);
+    consumeSteps(STEPS_PER_LOOKUP);
     return getOffset(instant);
   });
 }
@@ -65,13 +63,17 @@ function createDefinedZone(component, consumeSteps) {
     (first, second) => first.onsets[0] - second.onsets[0],
   );
 
+  const listTransitions = memoizeByValue((windowEnd) =>
+    observances
+      .flatMap((observance) => listObservanceTransitions(observance, windowEnd, consumeSteps))
+      .sort((first, second) => first.onset - second.onset),
+  );
+
   return cacheByWeek((instant) => {
-    let latest = { onset: -Infinity, offset: initialOffset };
-    for (const observance of observances) {
-      const onset = findLastOnset(observance, instant, consumeSteps);
-      if (onset > latest.onset) latest = { onset, offset: observance.offset };
-    }
-    return latest.offset;
+    const transitions = listTransitions(
+      Math.ceil(instant / MAX_ONSET_INTERVAL) * MAX_ONSET_INTERVAL,
+    );
+    return transitions.findLast(({ onset }) => onset <= instant)?.offset ?? initialOffset;
   });
 }
 
@@ -89,20 +91,18 @@ function readObservance(component) {
   };
 }
 
-/** Returns the observance's last onset at or before `instant`, or -Infinity. */
-function findLastOnset({ onsets, rule, offsetBefore }, instant, consumeSteps) {
-  consumeSteps(onsets.length);
-  const pastOnsets = onsets.filter((onset) => onset <= instant);
-  if (rule) {
-    const end = Math.min(instant + offsetBefore, rule.untilWallClock);
-    const wallClocks = expandRecurrence(
-      rule,
-      { start: end - MAX_ONSET_INTERVAL, end },
-      consumeSteps,
-    );
-    if (wallClocks.length > 0) pastOnsets.push(wallClocks.at(-1) - offsetBefore);
-  }
-  return pastOnsets.reduce((latest, onset) => Math.max(latest, onset), -Infinity);
+/** Returns `{ onset, offset }` for the listed onsets, and the rule's last two years to `windowEnd`. */
+function listObservanceTransitions(
+  { onsets, rule, offset, offsetBefore },
+  windowEnd,
+  consumeSteps,
+) {
+  consumeSteps(onsets.length * STEPS_PER_LOOKUP);
+  const end = Math.min(windowEnd + offsetBefore, rule?.untilWallClock ?? Infinity);
+  const window = { start: end - 2 * MAX_ONSET_INTERVAL, end };
+  const wallClocks = rule ? expandRecurrence(rule, window, consumeSteps) : [];
+  const ruleOnsets = wallClocks.map((wallClock) => wallClock - offsetBefore);
+  return [...onsets, ...ruleOnsets].map((onset) => ({ onset, offset }));
 }
 
 function parseUtcOffset(text) {
@@ -113,16 +113,19 @@ function parseUtcOffset(text) {
 
 /** A lookup is slow, so a week that starts and ends with one offset needs no further lookup. */
 function cacheByWeek(getOffset) {
-  const offsets = new Map();
-  function getCachedOffset(instant) {
-    if (!offsets.has(instant)) offsets.set(instant, getOffset(instant));
-    return offsets.get(instant);
-  }
-
+  const getCachedOffset = memoizeByValue(getOffset);
   return (instant) => {
     const weekStart = Math.floor(instant / MILLISECONDS_PER_WEEK) * MILLISECONDS_PER_WEEK;
     const offset = getCachedOffset(weekStart);
     const isConstant = offset === getCachedOffset(weekStart + MILLISECONDS_PER_WEEK);
     return isConstant ? offset : getCachedOffset(instant);
+  };
+}
+
+function memoizeByValue(compute) {
+  const results = new Map();
+  return function getCachedResult(value) {
+    if (!results.has(value)) results.set(value, compute(value));
+    return results.get(value);
   };
 }
