@@ -1,6 +1,6 @@
 import { changeShiftDate, createShiftFromTemplate } from '../shifts/shiftTemplates.js';
 import { hasEnded, isCancelled } from '../shifts/shiftStatus.js';
-import { getElapsedMinutes, getPayDate } from '../shifts/shiftTiming.js';
+import { getElapsedMinutes } from '../shifts/shiftTiming.js';
 import { suggestsTimeOff } from './eventTitles.js';
 import { getTimesKey, hasSameTiming } from './existingShifts.js';
 
@@ -30,8 +30,9 @@ export function planCandidate(candidate, choice, { existing, activeTimesKeys, no
   if (importedShift) return planUpdate(importedShift, draft, candidate, now);
 
   const unlinkedShift = equalShifts.find((shift) => !existing.isInFile(shift));
-  if (!unlinkedShift)
+  if (!unlinkedShift) {
     return { action: 'add', shift: draft, warning: findWarning(candidate, choice) };
+  }
   const isReissued = candidate.isCancelled && activeTimesKeys.has(getTimesKey(candidate));
   return isReissued
     ? { action: 'existing', shift: unlinkedShift }
@@ -88,12 +89,7 @@ function planUpdate(previousShift, movedShift, candidate, now) {
   }
   if (movedShift === previousShift) return { action: 'existing', shift: previousShift };
 
-  // Different times on a finished shift are most likely the hours that she really worked.
-  const isWorked = hasEnded(previousShift, now) && getPayDate(previousShift) === candidate.date;
-  return {
-    action: 'move',
-    shift: movedShift,
-    previousShift,
-    warning: isWorked ? 'worked' : undefined,
-  };
+  // A finished shift may hold the hours that the user really worked, which the file does not know.
+  const warning = hasEnded(previousShift, now) ? 'worked' : undefined;
+  return { action: 'move', shift: movedShift, previousShift, warning };
 }

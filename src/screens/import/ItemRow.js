@@ -78,8 +78,9 @@ function describeStatus(item, isSelected, formatters) {
   const { action, candidate, shift, warning } = item;
   if (action === 'unmapped') return '';
   if (action === 'existing') return importStrings.alreadyThere;
-  if (action === 'remove')
+  if (action === 'remove') {
     return joinDetails(shift.customName, isSelected && importStrings.willRemove);
+  }
 
   const { isAllDay, partIndex, partCount } = candidate;
   return joinDetails(
