@@ -1,7 +1,6 @@
-import { toLocalDate } from '../dates.js';
 import { findById, removeById } from '../records.js';
 import { hasStarted } from '../shifts/shiftStatus.js';
-import { getRotationStartDate, listGeneratedShifts } from './expandRotation.js';
+import { listOverrides, listStartedShifts } from './rotationQueries.js';
 
 /**
  * Removes a rotation with its exceptions and overrides. With `keepPastShifts`, its shifts that have
@@ -11,14 +10,12 @@ export function deleteRotation(schedule, rotationId, { keepPastShifts, now }) {
   const rotation = findById(schedule.rotations, rotationId);
   if (!rotation) return schedule;
 
-  const pastRange = { startDate: getRotationStartDate(rotation), endDate: toLocalDate(now) };
   const keptShifts = [
-    ...listGeneratedShifts(schedule, rotation, pastRange),
-    ...schedule.shifts.filter((shift) => shift.rotationId === rotationId),
-  ].filter(
-    (shift) =>
-      shift.workplaceId !== rotation.workplaceId || (keepPastShifts && hasStarted(shift, now)),
-  );
+    ...(keepPastShifts ? listStartedShifts(schedule, rotation, now) : []),
+    ...listOverrides(schedule, rotation).filter(
+      (shift) => shift.workplaceId !== rotation.workplaceId,
+    ),
+  ];
 
   return {
     ...schedule,
@@ -28,6 +25,17 @@ export function deleteRotation(schedule, rotationId, { keepPastShifts, now }) {
       ...schedule.shifts.filter((shift) => shift.rotationId !== rotationId),
       ...keptShifts.map(detachFromRotation),
     ],
+  };
+}
+
+/** Returns the number of shifts that deleting `rotation` can keep, and of overrides it removes. */
+export function countRotationRecords(schedule, rotation, now) {
+  const upcomingOverrides = listOverrides(schedule, rotation).filter(
+    (shift) => shift.workplaceId === rotation.workplaceId && !hasStarted(shift, now),
+  );
+  return {
+    pastShiftCount: listStartedShifts(schedule, rotation, now).length,
+    upcomingOverrideCount: upcomingOverrides.length,
   };
 }
 

@@ -30,3 +30,21 @@ export function getTemplateForDay(version, dayIndex) {
   const isAlternate = templateIndexes[totalOnRunIndex % templateIndexes.length] === 1;
   return isAlternate ? alternateTemplate : template;
 }
+
+/**
+ * Returns `{ onDayCount, offDayCount, templateIndex }` for each block, an on-run with the off-run
+ * after it, over as many cycles as `templateIndexes` spans.
+ */
+export function listBlocks({ pattern, alternateTemplate, templateIndexes }) {
+  const onRunCount = countOnRuns(pattern);
+  const indexes = alternateTemplate && templateIndexes.length > 0 ? templateIndexes : [0];
+  return Array.from({ length: Math.max(onRunCount, indexes.length) }, (_, blockIndex) => {
+    const [onDayCount, offDayCount = 0] = pattern.slice((blockIndex % onRunCount) * 2);
+    return { onDayCount, offDayCount, templateIndex: indexes[blockIndex % indexes.length] };
+  });
+}
+
+/** Returns the rotation's one or two templates, in the order that `templateIndexes` refers to. */
+export function listTemplates({ template, alternateTemplate }) {
+  return alternateTemplate ? [template, alternateTemplate] : [template];
+}

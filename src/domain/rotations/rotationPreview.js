@@ -1,0 +1,33 @@
+import { addDays, DAYS_PER_WEEK, listDates } from '../dates.js';
+import { upsertById } from '../records.js';
+import { listShifts } from '../shifts/listShifts.js';
+import { findOverlappingShifts } from '../shifts/shiftOverlaps.js';
+import { isCancelled } from '../shifts/shiftStatus.js';
+import { getLocalStartDate, getPaidMinutes } from '../shifts/shiftTiming.js';
+
+const PREVIEW_WEEK_COUNT = 4;
+
+/**
+ * Returns `{ days, shiftCount, weeklyMinutes }` for four weeks of the unsaved `rotation`
+ * from `startDate`, with its exceptions applied. A day is `{ date, shift, hasOverlap }`; `shift` is
+ * undefined on a day off.
+ */
+export function createRotationPreview(schedule, rotation, startDate) {
+  const range = { startDate, endDate: addDays(startDate, PREVIEW_WEEK_COUNT * DAYS_PER_WEEK - 1) };
+  const draftSchedule = { ...schedule, rotations: upsertById(schedule.rotations, rotation) };
+  const shifts = listShifts(draftSchedule, range).filter(
+    (shift) => shift.rotationId === rotation.id && !isCancelled(shift),
+  );
+  const days = listDates(range).map((date) => {
+    const dayShifts = shifts.filter((shift) => getLocalStartDate(shift) === date);
+    const hasOverlap = dayShifts.some((shift) => overlapsAnyShift(draftSchedule, shift));
+    return { date, shift: dayShifts[0], hasOverlap };
+  });
+  const paidMinutes = shifts.reduce((total, shift) => total + getPaidMinutes(shift), 0);
+  return { days, shiftCount: shifts.length, weeklyMinutes: paidMinutes / PREVIEW_WEEK_COUNT };
+}
+
+/** A null `workplaceId` searches all workplaces, so that a conflict with a second job shows. */
+function overlapsAnyShift(schedule, shift) {
+  return findOverlappingShifts(schedule, { ...shift, workplaceId: null }).length > 0;
+}

@@ -1,0 +1,55 @@
+import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
+import { useDialog } from '../../contexts/DialogContext.js';
+import { useSelectionActions, useWorkplaceFilter } from '../../contexts/SelectionContext.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { calculateRewriteImpact } from '../../domain/rotations/rewriteImpact.js';
+import { saveRotation } from '../../domain/rotations/saveRotation.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { commonStrings } from '../../i18n/commonStrings.js';
+import { rotationStrings } from '../../i18n/rotationStrings.js';
+
+/**
+ * Returns `saveDraft(rotation, { rewritePast })`, which resolves to whether it saved. A change to
+ * past shifts needs confirmation and can be undone.
+ */
+export function useSaveRotation() {
+  const schedule = useSchedule();
+  const { updateSchedule } = useDataActions();
+  const { clock } = useServices();
+  const { formatCurrency } = useFormatters();
+  const { selectWorkplace } = useSelectionActions();
+  const filteredWorkplaceId = useWorkplaceFilter();
+  const showDialog = useDialog();
+
+  function describePayDifference(difference) {
+    if (difference.isZero()) return rotationStrings.pastPayUnchanged;
+    const amount = formatCurrency(difference.abs());
+    return difference.isPositive()
+      ? rotationStrings.pastPayRises(amount)
+      : rotationStrings.pastPayFalls(amount);
+  }
+
+  function confirmRewrite(impact) {
+    return showDialog({
+      title: rotationStrings.rewriteTitle,
+      message: `${rotationStrings.rewriteCounts(impact)} ${describePayDifference(impact.payDifference)}`,
+      choices: [{ value: true, label: rotationStrings.rewriteConfirm, variant: 'destructive' }],
+      cancelLabel: commonStrings.keepEditing,
+    });
+  }
+
+  return async function saveDraft(rotation, { rewritePast }) {
+    const impact = rewritePast ? calculateRewriteImpact(schedule, rotation, clock.getNow()) : null;
+    if (impact && !(await confirmRewrite(impact))) return false;
+
+    const options = { rewritePast, now: clock.getNow() };
+    const change = await updateSchedule((current) => saveRotation(current, rotation, options), {
+      undoMessage: impact && rotationStrings.rewritten,
+    });
+    if (!change) return false;
+
+    // A filter on another workplace would hide the rotation's shifts from the calendar.
+    if (filteredWorkplaceId !== rotation.workplaceId) selectWorkplace(null);
+    return true;
+  };
+}
