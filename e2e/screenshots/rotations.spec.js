@@ -53,7 +53,7 @@ test('new rotation', async ({ app, page }) => {
   await app.captureScreen('rotation-template');
 });
 
-test('custom pattern', async ({ app }) => {
+test('custom pattern', async ({ app, page }) => {
   await app.open('oneWorkplace');
   await app.press('Rotations', 'New rotation', 'Build my own pattern', /^Days and nights/);
   await app.press('Add a stretch');
@@ -64,6 +64,8 @@ test('custom pattern', async ({ app }) => {
   await app.pickValue(/^Last day/, '2027-01-05');
   await app.press('Save rotation');
   await app.captureScreen('rotation-editor-invalid');
+  await page.getByText(/^Finish your pattern/).scrollIntoViewIfNeeded();
+  await app.captureScreen('rotation-editor-no-preview');
 });
 
 test('rotation that has started', async ({ app }) => {

@@ -17,14 +17,14 @@ export const rotationStrings = {
   ended: (date) => `Ended ${date}`,
   noMoreShifts: 'No more shifts',
   until: (date) => `Until ${date}`,
-  lostWorkplace: 'Choose a workplace so these shifts earn pay.',
+  lostWorkplace: 'Choose a workplace to count its pay.',
 
   newTitle: 'New rotation',
   editTitle: 'Edit rotation',
   save: 'Save rotation',
   workplaceRequired: 'Choose a workplace for this rotation',
   workplaceLocked:
-    'This rotation has started, so it keeps its workplace and past pay stays right. For another workplace, add a new rotation.',
+    'This rotation has earned pay here, so it keeps its workplace. Add a new one for another job.',
 
   pattern: 'Pattern',
   dayCount: formatDayCount,
@@ -56,6 +56,8 @@ export const rotationStrings = {
   daysAndNights: 'Days and nights',
   swapTemplates: 'Swap which comes first',
 
+  preview: 'Preview',
+  previewUnavailable: 'Finish your pattern to see its next weeks here.',
   firstWeeks: 'First 4 weeks',
   nextWeeks: 'Next 4 weeks',
   previewTotals: ({ shiftCount, weeklyMinutes }) =>
@@ -68,8 +70,10 @@ export const rotationStrings = {
   overlapsShift: 'overlaps another shift',
   overlapWarning: (dayCount) =>
     `${formatCount(dayCount, 'marked day overlaps a shift', 'marked days overlap shifts')} you already have. Saving keeps both.`,
+  savedWithOverlaps: (dayCount) =>
+    `Saved, but it overlaps other shifts on ${formatDayCount(dayCount)}`,
 
-  startsInPast: 'The first day has passed, so this adds past shifts and their pay.',
+  startsInPast: 'This also adds past shifts and their pay.',
   appliesFrom: (date) => `Changes start ${date}. Past shifts stay as they are.`,
   pausedUntil: (date) => `No more shifts until ${date}. Past shifts stay as they are.`,
   appliesToPast: 'Changes apply to past shifts and their pay too.',

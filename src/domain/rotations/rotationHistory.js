@@ -13,8 +13,8 @@ import { getTemplateForDay } from './rotationPattern.js';
 export function preserveHistory(previous, edited, now) {
   const endDate = addDays(getEffectiveDate(previous, edited, now), -1);
   const current = { ...edited, until: clampUntil(previous, edited.until, now) };
-  const closedVersions = closeVersions(previous, endDate);
-  return { ...current, previousVersions: removeRedundantVersions(closedVersions, current) };
+  const versions = mergeEmptyVersions(closeVersions(previous, endDate));
+  return { ...current, previousVersions: removeRedundantVersions(versions, current) };
 }
 
 /**
@@ -48,11 +48,30 @@ function closeVersions(rotation, endDate) {
     templateIndexes: version.templateIndexes,
     anchor: version.anchor,
     // `rotation.until` bounds every version, and the edit may be about to extend it.
-    until: rotation.until
-      ? getEarlierDate(version.until ?? rotation.until, rotation.until)
-      : version.until,
-    effectiveEndDate: getEarlierDate(version.effectiveEndDate ?? endDate, endDate),
+    until: rotation.until ? limitEndDate(version.until, rotation.until) : version.until,
+    effectiveEndDate: limitEndDate(version.effectiveEndDate, endDate),
   }));
+}
+
+/** A missing `endDate` is unbounded. */
+function limitEndDate(endDate, maxDate) {
+  return getEarlierDate(endDate ?? maxDate, maxDate);
+}
+
+/** Turns each version that has no shift into days off at the end of its predecessor. */
+function mergeEmptyVersions([firstVersion, ...laterVersions]) {
+  const mergedVersions = [firstVersion];
+  for (const version of laterVersions) {
+    const predecessor = mergedVersions.pop();
+    const range = { startDate: getDayAfter(predecessor), endDate: version.effectiveEndDate };
+    if (listDailyTemplates(version, range).some(Boolean)) {
+      mergedVersions.push(predecessor, version);
+    } else {
+      const until = limitEndDate(predecessor.until, predecessor.effectiveEndDate);
+      mergedVersions.push({ ...predecessor, until, effectiveEndDate: version.effectiveEndDate });
+    }
+  }
+  return mergedVersions;
 }
 
 /** Drops each version whose successor generates the same shifts on all of the version's days. */
@@ -62,7 +81,7 @@ function removeRedundantVersions(versions, current) {
     const startDate =
       index === 0
         ? getEarlierDate(version.anchor, successor.anchor)
-        : addDays(versions[index - 1].effectiveEndDate, 1);
+        : getDayAfter(versions[index - 1]);
     const range = { startDate, endDate: version.effectiveEndDate };
     const isRedundant = isEqual(
       listDailyTemplates(version, range),
@@ -70,6 +89,10 @@ function removeRedundantVersions(versions, current) {
     );
     return isRedundant ? keptVersions : [version, ...keptVersions];
   }, []);
+}
+
+function getDayAfter(version) {
+  return addDays(version.effectiveEndDate, 1);
 }
 
 /** Returns a template or null for each day of `range`, without the cost of creating shifts. */

@@ -8,9 +8,9 @@ import { getLocalStartDate, getPaidMinutes } from '../shifts/shiftTiming.js';
 const PREVIEW_WEEK_COUNT = 4;
 
 /**
- * Returns `{ days, shiftCount, weeklyMinutes }` for four weeks of the unsaved `rotation`
- * from `startDate`, with its exceptions applied. A day is `{ date, shift, hasOverlap }`; `shift` is
- * undefined on a day off.
+ * Returns `{ days, shiftCount, overlapCount, weeklyMinutes }` for four weeks of `rotation` from
+ * `startDate`, with its exceptions applied. `rotation` need not be saved. A day is
+ * `{ date, shift, hasOverlap }`; `shift` is undefined on a day off.
  */
 export function createRotationPreview(schedule, rotation, startDate) {
   const range = { startDate, endDate: addDays(startDate, PREVIEW_WEEK_COUNT * DAYS_PER_WEEK - 1) };
@@ -24,7 +24,12 @@ export function createRotationPreview(schedule, rotation, startDate) {
     return { date, shift: dayShifts[0], hasOverlap };
   });
   const paidMinutes = shifts.reduce((total, shift) => total + getPaidMinutes(shift), 0);
-  return { days, shiftCount: shifts.length, weeklyMinutes: paidMinutes / PREVIEW_WEEK_COUNT };
+  return {
+    days,
+    shiftCount: shifts.length,
+    overlapCount: days.filter((day) => day.hasOverlap).length,
+    weeklyMinutes: paidMinutes / PREVIEW_WEEK_COUNT,
+  };
 }
 
 /** A null `workplaceId` searches all workplaces, so that a conflict with a second job shows. */

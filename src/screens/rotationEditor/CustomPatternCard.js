@@ -1,4 +1,4 @@
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ChoiceField } from '../../components/form/ChoiceField.js';
@@ -19,11 +19,13 @@ import { CYCLE_FIELD_NAME } from './blockFields.js';
 
 /** `draft` is null while the pattern is invalid. */
 export function CustomPatternCard({ draft }) {
+  const form = useFormContext();
   const { fields: blocks, append, remove } = useFieldArray({ name: 'blocks' });
   const isAlternating = useWatch({ name: 'isAlternating' });
 
   function handleAdd() {
-    append({ onDays: '2', offDays: '2', templateIndex: blocks.length % 2 }, { shouldFocus: false });
+    const templateIndex = 1 - form.getValues('blocks').at(-1).templateIndex;
+    append({ onDays: '2', offDays: '2', templateIndex }, { shouldFocus: false });
   }
 
   return (

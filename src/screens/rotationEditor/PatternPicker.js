@@ -72,7 +72,7 @@ function PresetTile({ preset, ...tileProps }) {
 
 const styles = StyleSheet.create({
   grid: { gap: SPACING.sm },
-  tile: { gap: 6, padding: 10, borderRadius: RADIUS.lg },
+  tile: { gap: SPACING.xs, padding: 10, paddingTop: SPACING.sm, borderRadius: RADIUS.lg },
   tileHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -26,12 +26,12 @@ export function PreviewCard({ draft, preservedRotation, workplace }) {
     const rotation = preservedRotation ? preserveHistory(preservedRotation, draft, now) : draft;
     return createRotationPreview(schedule, rotation, startDate);
   }, [schedule, preservedRotation, draft, now, startDate]);
-  const overlapCount = preview.days.filter((day) => day.hasOverlap).length;
 
   return (
     <Card
       title={startDate === draft.anchor ? rotationStrings.firstWeeks : rotationStrings.nextWeeks}
       detail={rotationStrings.previewTotals(preview)}
+      style={styles.card}
     >
       <View style={styles.grid}>
         <WeekdayHeader startWeekday={getWeekday(startDate)} />
@@ -48,14 +48,15 @@ export function PreviewCard({ draft, preservedRotation, workplace }) {
           </View>
         ))}
       </View>
-      {overlapCount > 0 && (
-        <Notice tone="warning" message={rotationStrings.overlapWarning(overlapCount)} />
+      {preview.overlapCount > 0 && (
+        <Notice tone="warning" message={rotationStrings.overlapWarning(preview.overlapCount)} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.md },
   grid: { gap: SPACING.xs },
   week: { flexDirection: 'row', gap: SPACING.xs },
 });

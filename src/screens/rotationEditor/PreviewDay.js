@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 38,
+    minHeight: 34,
     borderRadius: RADIUS.sm,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 1 },

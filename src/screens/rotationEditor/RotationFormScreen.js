@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
+import { Hint } from '../../components/Hint.js';
 import { useToday } from '../../contexts/ClockContext.js';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { getEarlierDate } from '../../domain/dates.js';
@@ -59,8 +60,12 @@ export function RotationFormScreen({ form, initialRotation, isNew, onFinish }) {
         <DateRangeFields canRewritePast={canRewritePast} />
         <TemplateRows workplace={workplace} />
       </Card>
-      {draft && (
+      {draft ? (
         <PreviewCard draft={draft} preservedRotation={preservedRotation} workplace={workplace} />
+      ) : (
+        <Card title={rotationStrings.preview}>
+          <Hint>{rotationStrings.previewUnavailable}</Hint>
+        </Card>
       )}
       {!isNew && <DeleteRotationButton rotation={initialRotation} onDeleted={onFinish} />}
     </FormScreen>

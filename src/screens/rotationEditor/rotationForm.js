@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toLocalDate } from '../../domain/dates.js';
 import { clampUntil } from '../../domain/rotations/rotationHistory.js';
 import {
   applyPreset,
@@ -7,7 +8,6 @@ import {
   matchesPreset,
 } from '../../domain/rotations/rotationPresets.js';
 import { dateSchema, MAX_YEAR, MIN_YEAR } from '../../domain/valueSchemas.js';
-import { toLocalDate } from '../../domain/dates.js';
 import { formatShortDate } from '../../i18n/formatDates.js';
 import { rotationStrings } from '../../i18n/rotationStrings.js';
 import { parseBlockFields, toBlockFields } from './blockFields.js';

@@ -1,8 +1,12 @@
+import { showToast } from '../../components/showToast.js';
 import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useSelectionActions, useWorkplaceFilter } from '../../contexts/SelectionContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { getLaterDate, toLocalDate } from '../../domain/dates.js';
+import { findById } from '../../domain/records.js';
 import { calculateRewriteImpact } from '../../domain/rotations/rewriteImpact.js';
+import { createRotationPreview } from '../../domain/rotations/rotationPreview.js';
 import { saveRotation } from '../../domain/rotations/saveRotation.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
@@ -50,6 +54,20 @@ export function useSaveRotation() {
 
     // A filter on another workplace would hide the rotation's shifts from the calendar.
     if (filteredWorkplaceId !== rotation.workplaceId) selectWorkplace(null);
+    // The warning would replace the toast that offers Undo.
+    if (!impact) warnOfOverlaps(change.after, rotation.id, toLocalDate(options.now));
     return true;
   };
+}
+
+/** Repeats the preview's warning, which can be scrolled out of view at the time of saving. */
+function warnOfOverlaps(schedule, rotationId, today) {
+  const rotation = findById(schedule.rotations, rotationId);
+  const { overlapCount } = createRotationPreview(
+    schedule,
+    rotation,
+    getLaterDate(rotation.anchor, today),
+  );
+  if (overlapCount === 0) return;
+  showToast({ tone: 'warning', message: rotationStrings.savedWithOverlaps(overlapCount) });
 }
