@@ -43,6 +43,8 @@ test('import with all-day, long and unreadable events', async ({ app, page }) =>
   await app.press(/^Night, /);
   await scrollToEnd(page);
   await app.captureScreen('import-unreadable');
+  await app.press('Set the on-call rate');
+  await app.captureScreen('import-on-call-rate');
 });
 
 test('import with long titles and overlaps', async ({ app, page }) => {

@@ -118,6 +118,7 @@ export const importStrings = {
   upToDateMessage: 'Every shift in this file is already on your calendar.',
   unpaidOnCall: 'With no on-call rate, these on-call shifts will earn nothing.',
   setOnCallRate: 'Set the on-call rate',
+  onCallRatePrompt: 'Enter your rate, or leave this empty if on-call time is unpaid.',
   nothingSelected: 'Nothing selected',
   submit: ({ addedCount, updatedCount, removedCount }) =>
     updatedCount + removedCount === 0

@@ -12,9 +12,11 @@ import { useCalendarFile } from './useCalendarFile.js';
 export function ImportScreen() {
   const { colors } = useTheme();
   const { state, chooseFile } = useCalendarFile();
-  const { status, file, fileName, refusalCode } = state;
+  const { status, file, fileId, fileName, refusalCode } = state;
 
-  if (status === 'ready') return <ImportNavigator file={file} chooseFile={chooseFile} />;
+  if (status === 'ready') {
+    return <ImportNavigator key={fileId} file={file} chooseFile={chooseFile} />;
+  }
   return (
     <StackScreen title={importStrings.title} exitButton="close">
       {status === 'idle' && (

@@ -202,6 +202,12 @@ describe('choosing a file', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('another file starts with a fresh selection', async () => {
+    await reviewText(ROSTER);
+    await press(/^Tue, Jan 19/, 'Back', /^Change, /, 'Review shifts');
+    expect(screen.getByLabelText('Import 3 shifts')).toBeEnabled();
+  });
+
   test('an oversized file is refused without being read', async () => {
     const file = buildFile('', { size: MAX_FILE_BYTES + 1, readText: jest.fn() });
     await chooseFile(file);

@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/tokens.js';
 import { joinDetails } from '../../i18n/formatText.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
+import { useImportDraft } from './ImportDraftContext.js';
 
 /** Says where the shifts go, and what needs attention before they do. */
 export function ReviewHeader({
@@ -19,10 +20,17 @@ export function ReviewHeader({
   unreadableCount,
 }) {
   const navigation = useNavigation();
+  const { form } = useImportDraft();
   const hasUnpaidOnCall =
     onCallRate === null &&
     selectedItems.some((item) => item.action === 'add' && item.shift.type === 'OnCall');
   const breakText = breakMin > 0 ? shiftStrings.breakLength(breakMin) : importStrings.noBreak;
+
+  /** The message also scrolls the field into view. The next edit or submission clears it. */
+  function showOnCallRateField() {
+    navigation.goBack();
+    form.setError('onCallRate', { message: importStrings.onCallRatePrompt });
+  }
 
   return (
     <View style={styles.header}>
@@ -51,7 +59,7 @@ export function ReviewHeader({
           <LinkButton
             icon="pencil-outline"
             label={importStrings.setOnCallRate}
-            onPress={() => navigation.goBack()}
+            onPress={showOnCallRateField}
           />
         </Notice>
       )}

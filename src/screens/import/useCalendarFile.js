@@ -9,9 +9,10 @@ import { parseCalendarEvents } from '../../serialization/calendarImport/parseCal
 /**
  * Returns `{ state, chooseFile }`. `state.status` is "idle", "reading" (with `fileName`), "refused"
  * (also with `refusalCode`) or "ready" (with `file`, which is `{ name, text, range, calendar }`).
+ * `state.fileId` differs for every pick.
  */
 export function useCalendarFile() {
-  const { pickFile } = useServices();
+  const { pickFile, createId } = useServices();
   const today = useToday();
   const [state, setState] = useState({ status: 'idle' });
 
@@ -20,7 +21,8 @@ export function useCalendarFile() {
       const pickedFile = await pickFile();
       if (!pickedFile) return;
       setState({ status: 'reading', fileName: pickedFile.name });
-      setState(await readCalendarFile(pickedFile, getDefaultImportRange(today)));
+      const result = await readCalendarFile(pickedFile, getDefaultImportRange(today));
+      setState({ ...result, fileId: createId() });
     } catch {
       setState({ status: 'refused', refusalCode: 'unreadableFile' });
     }
