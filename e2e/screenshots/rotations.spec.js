@@ -57,6 +57,7 @@ test('custom pattern', async ({ app, page }) => {
   await app.open('oneWorkplace');
   await app.press('Rotations', 'New rotation', 'Build my own pattern', /^Days and nights/);
   await app.press('Add a stretch');
+  await page.getByText('My own pattern').scrollIntoViewIfNeeded();
   await app.captureScreen('rotation-editor-custom');
   await app.press(/^Days and nights/);
   await app.fillField('Days off, stretch 1', '0');

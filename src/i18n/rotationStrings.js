@@ -74,8 +74,8 @@ export const rotationStrings = {
     `Saved, but it overlaps other shifts on ${formatDayCount(dayCount)}`,
 
   startsInPast: 'This also adds past shifts and their pay.',
-  appliesFrom: (date) => `Changes start ${date}. Past shifts stay as they are.`,
-  pausedUntil: (date) => `No more shifts until ${date}. Past shifts stay as they are.`,
+  appliesFrom: (date) => `Changes start ${date}. Past shifts stay.`,
+  pausedUntil: (date) => `No more shifts until ${date}. Past shifts stay.`,
   appliesToPast: 'Changes apply to past shifts and their pay too.',
   rewritePast: REWRITE_PAST_LABEL,
   rewritePastHint: 'To fix a mistake, like a wrong first day',
@@ -123,7 +123,7 @@ export function getRotationTitle({ presetName, pattern }) {
 
 /** Says how `preset` alternates its two templates. It is undefined for a custom pattern. */
 export function describeAlternation(preset) {
-  if (!preset) return 'Choose a shift for each stretch';
+  if (!preset) return 'Pick one for each stretch above';
   if (preset.swapCycleCount === null) return 'Swap every stretch, nights first';
   return `Swap every ${formatDayCount(preset.swapCycleCount * getCycleLength(preset.pattern))}`;
 }

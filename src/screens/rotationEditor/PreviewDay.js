@@ -1,11 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { getTextColorOn } from '../../constants/colors.js';
 import { getShiftColor } from '../../constants/shiftColors.js';
 import { SHIFT_ICONS } from '../../constants/shiftIcons.js';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_FONT_SCALE, NARROW_SCREEN_WIDTH, RADIUS, SPACING } from '../../constants/tokens.js';
 import { getDayOfMonth } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { formatShortMonthName } from '../../i18n/formatDates.js';
@@ -17,10 +17,12 @@ import { shiftStrings } from '../../i18n/shiftStrings.js';
 export function PreviewDay({ date, dayNumber, shift, hasOverlap, workplace }) {
   const { colors } = useTheme();
   const { formatLongDate } = useFormatters();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const backgroundColor = shift ? getShiftColor(shift, workplace) : colors.surfaceVariant;
   const color = shift ? getTextColorOn(backgroundColor) : colors.onSurfaceVariant;
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.grid, style: { color } };
   const dayOfMonth = getDayOfMonth(date);
+  const hasMonthName = dayOfMonth === 1;
   const label = joinSpoken(
     rotationStrings.previewDay(dayNumber),
     formatLongDate(date),
@@ -30,12 +32,12 @@ export function PreviewDay({ date, dayNumber, shift, hasOverlap, workplace }) {
 
   return (
     <View accessible role="img" aria-label={label} style={[styles.cell, { backgroundColor }]}>
-      {dayOfMonth === 1 && (
+      {hasMonthName && (
         <Text variant="micro" {...textProps}>
           {formatShortMonthName(date)}
         </Text>
       )}
-      <View style={styles.content}>
+      <View style={[styles.content, (!isNarrow || hasMonthName) && styles.contentRow]}>
         {shift && <Icon name={SHIFT_ICONS[shift.type]} size="xs" color={color} />}
         <Text variant={shift ? 'captionStrong' : 'caption'} {...textProps}>
           {dayOfMonth}
@@ -63,11 +65,12 @@ const styles = StyleSheet.create({
     minHeight: 34,
     borderRadius: RADIUS.sm,
   },
-  content: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  content: { alignItems: 'center' },
+  contentRow: { flexDirection: 'row', gap: SPACING.xxs },
   mark: {
     position: 'absolute',
-    top: -SPACING.xs,
-    right: -SPACING.xs,
+    top: -5,
+    right: -5,
     padding: 1,
     borderWidth: 1,
     borderRadius: RADIUS.full,
