@@ -36,27 +36,29 @@ export function CustomPatternCard({ draft }) {
     >
       {blocks.map((block, index) => (
         <View key={block.id} style={styles.block}>
-          <View style={styles.blockFields}>
-            <FieldRow>
-              <RunField blockIndex={index} name="onDays" label={rotationStrings.daysOn} />
-              <RunField
-                blockIndex={index}
-                name="offDays"
-                label={rotationStrings.daysOff}
-                placeholder={index === blocks.length - 1 ? commonStrings.none : undefined}
+          <View style={styles.runRow}>
+            <View style={styles.runFields}>
+              <FieldRow>
+                <RunField blockIndex={index} name="onDays" label={rotationStrings.daysOn} />
+                <RunField
+                  blockIndex={index}
+                  name="offDays"
+                  label={rotationStrings.daysOff}
+                  placeholder={index === blocks.length - 1 ? commonStrings.none : undefined}
+                />
+              </FieldRow>
+            </View>
+            {blocks.length > 1 && (
+              <IconButton
+                icon="minus-circle-outline"
+                label={rotationStrings.removeBlock(index + 1)}
+                color="onSurfaceVariant"
+                onPress={() => remove(index)}
+                style={styles.removeButton}
               />
-            </FieldRow>
-            {isAlternating && <TemplateChoice blockIndex={index} />}
+            )}
           </View>
-          {blocks.length > 1 && (
-            <IconButton
-              icon="minus-circle-outline"
-              label={rotationStrings.removeBlock(index + 1)}
-              color="onSurfaceVariant"
-              onPress={() => remove(index)}
-              style={styles.removeButton}
-            />
-          )}
+          {isAlternating && <TemplateChoice blockIndex={index} />}
         </View>
       ))}
       <View>
@@ -99,7 +101,8 @@ function TemplateChoice({ blockIndex }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
-  block: { flexDirection: 'row', alignItems: 'flex-start' },
-  blockFields: { flex: 1, gap: SPACING.xxs },
+  block: { gap: SPACING.xxs },
+  runRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  runFields: { flex: 1 },
   removeButton: { marginTop: SPACING.xs, marginRight: -SPACING.sm },
 });
