@@ -25,6 +25,13 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, ...ICON_FONT };
 
 /** `services` are the device APIs or their stand-ins; see docs/architecture.md. */
 export function App({ services }) {
+  // Fonts load outside the error boundary, as the recovery screen uses them too.
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+
+  useEffect(() => {
+    services.fileExporter.deleteExportedFiles();
+  }, [services]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -34,7 +41,7 @@ export function App({ services }) {
               <ClockProvider>
                 <DataProvider>
                   <AppThemeProvider>
-                    <AppContent />
+                    <AppContent areFontsSettled={areFontsLoaded || fontError !== null} />
                   </AppThemeProvider>
                 </DataProvider>
               </ClockProvider>
@@ -46,10 +53,9 @@ export function App({ services }) {
   );
 }
 
-function AppContent() {
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+function AppContent({ areFontsSettled }) {
   const { isLoaded, loadError } = useLoadStatus();
-  const isReady = Boolean((areFontsLoaded || fontError) && (isLoaded || loadError));
+  const isReady = areFontsSettled && (isLoaded || loadError !== null);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -104,7 +104,9 @@ describe('check 10: dark mode', () => {
     ['Calendar', ['Calendar']],
     ['Day Sheet', ['Calendar', getDayLabel('January 12')]],
     ['Shift Editor', ['Calendar', 'Add shift']],
+    ['rotation editor', ['Rotations', 'New rotation']],
     ['Earnings', ['Earnings']],
+    ['export screen', [/^Export PDF/]],
     ['workplace editor', [/^Workplaces/, /^Riverside ICU/]],
   ])('the %s has no light surface', async (_, labels) => {
     await renderApp({ shifts });

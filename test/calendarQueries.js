@@ -25,5 +25,5 @@ export function getWeekTotal() {
 }
 
 export function getPeriodTotal() {
-  return getAmountInLabel(/^(Pay|Each job’s pay) period/);
+  return getAmountInLabel(/^(Pay|Each job's pay) period/);
 }

@@ -1,12 +1,12 @@
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 import { flushUpdates } from './flushUpdates.js';
 
 let subscriptions = [];
 
-/** Records the app's AppState and BackHandler listeners, so that a test can emit their events. */
+/** Records the app's device event listeners, so that a test can emit their events. */
 export function captureDeviceListeners() {
   subscriptions = [];
-  for (const emitter of [AppState, BackHandler]) {
+  for (const emitter of [AppState, BackHandler, Linking]) {
     jest.spyOn(emitter, 'addEventListener').mockImplementation(addSubscription);
   }
 }
@@ -38,4 +38,8 @@ export function resumeApp(now = Date.now()) {
 /** Android's Back: the newest listener that returns true consumes it. */
 export function pressHardwareBack() {
   return flushUpdates(() => listListeners('hardwareBackPress').findLast((listener) => listener()));
+}
+
+export function receiveLink(url) {
+  return flushUpdates(() => listListeners('url').forEach((listener) => listener({ url })));
 }

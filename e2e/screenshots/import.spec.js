@@ -4,14 +4,13 @@ import {
   buildShiftEvent,
   readRoster,
 } from '../../test/calendarFiles.js';
-import { chooseBrowserFile } from '../../test/chooseBrowserFile.js';
 import { test } from '../support/appFixture.js';
 
 const NIGHT = { startTime: '19:00', endTime: '07:30' };
 
-async function openFile({ app, page }, text, fileName) {
+async function openFile(app, text, fileName) {
   await app.press('Settings', /^Import a schedule/);
-  await chooseBrowserFile({ app, page }, 'Choose a file', { text, fileName });
+  await app.chooseFile('Choose a file', { text, fileName });
 }
 
 async function scrollToEnd(page) {
@@ -23,18 +22,18 @@ test('import before a file, refused and reading', async ({ app, page }) => {
   await app.open('typical');
   await app.press('Settings', /^Import a schedule/);
   await app.captureScreen('import-start');
-  await chooseBrowserFile({ app, page }, 'Choose a file', { text: '%PDF', fileName: 'March.pdf' });
+  await app.chooseFile('Choose a file', { text: '%PDF', fileName: 'March.pdf' });
   await app.captureScreen('import-refused');
   await page.evaluate(() => {
     Blob.prototype.text = () => new Promise(() => {});
   });
-  await chooseBrowserFile({ app, page }, 'Choose another file', { text: buildCalendar() });
+  await app.chooseFile('Choose another file', { text: buildCalendar() });
   await app.captureScreen('import-reading');
 });
 
 test('import with all-day, long and unreadable events', async ({ app, page }) => {
   await app.open('oneWorkplace');
-  await openFile({ app, page }, readRoster('floating-feed.ics'));
+  await openFile(app, readRoster('floating-feed.ics'));
   await app.captureScreen('import-options');
   await app.press('Review shifts');
   await app.captureScreen('import-review-notices');
@@ -63,9 +62,9 @@ test('import with long titles and overlaps', async ({ app, page }) => {
 
 test('import with nothing in the range, too many events and many titles', async ({ app, page }) => {
   await app.open('oneWorkplace');
-  await openFile({ app, page }, buildCalendar(buildShiftEvent('old', '2026-06-01')));
+  await openFile(app, buildCalendar(buildShiftEvent('old', '2026-06-01')));
   await app.captureScreen('import-empty-range');
-  await chooseBrowserFile({ app, page }, /^Change, /, { text: buildLargeCalendar(5001, 400) });
+  await app.chooseFile(/^Change, /, { text: buildLargeCalendar(5001, 400) });
   await app.captureScreen('import-too-many');
   await app.pickValue(/^Last day/, '2027-09-19');
   await app.press('Review shifts');
@@ -93,17 +92,17 @@ test('importing again', async ({ app, page }) => {
     buildShiftEvent('c', '2027-01-22', { ...NIGHT, lines: ['STATUS:CANCELLED'] }),
   );
   await app.open('oneWorkplace');
-  await openFile({ app, page }, original);
+  await openFile(app, original);
   await app.press('Review shifts');
   await app.captureScreen('import-review');
   await app.press('Import 5 shifts');
   await app.captureScreen('import-done');
   await page.goto('/');
-  await openFile({ app, page }, original);
+  await openFile(app, original);
   await app.press('Review shifts');
   await app.captureScreen('import-up-to-date');
   await app.press('Done');
-  await openFile({ app, page }, revised);
+  await openFile(app, revised);
   await app.press('Review shifts');
   await app.captureScreen('import-changes');
   await scrollToEnd(page);

@@ -42,6 +42,16 @@ function createAppDriver(page, testInfo) {
       await press('Done');
     },
 
+    /** Presses the control `name`, and answers its file picker with a file of `text`. */
+    async chooseFile(name, { fileName = 'schedule.ics', text }) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press(name)]);
+      await fileChooser.setFiles({
+        name: fileName,
+        mimeType: 'text/plain',
+        buffer: Buffer.from(text),
+      });
+    },
+
     async failStorageWrites() {
       await page.evaluate(() => {
         Storage.prototype.setItem = () => {

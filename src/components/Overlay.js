@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useBackHandler } from '../hooks/useBackHandler.js';
+import { useLinkListener } from '../hooks/useLinkListener.js';
 
 const OverlayCountContext = createContext(null);
 
@@ -20,12 +21,13 @@ export function OverlayHost({ children }) {
 }
 
 /**
- * Renders `children` above all screens while mounted; Android's Back calls `onDismiss`. They
- * render at the root, outside the navigation and form contexts.
+ * Renders `children` above all screens while mounted; Android's Back and an incoming link call
+ * `onDismiss`. They render at the root, outside the navigation and form contexts.
  */
 export function Overlay({ onDismiss, children }) {
   const setOverlayCount = useContext(OverlayCountContext);
   useBackHandler(onDismiss);
+  useLinkListener(() => onDismiss());
 
   useEffect(() => {
     setOverlayCount((count) => count + 1);

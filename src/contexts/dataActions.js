@@ -85,8 +85,9 @@ function offerUndo(message, undoChange) {
 
   async function handleUndo() {
     // The offer outlives a failed write, or the deleted data would be unrecoverable.
-    if (!(await undoChange()))
+    if (!(await undoChange())) {
       showToast({ tone: 'error', message: commonStrings.saveFailed, action });
+    }
   }
 
   showToast({ message, action });

@@ -6,7 +6,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { splitIntoChunks } from './records.js';
 
 export const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 /** Epoch day 0, 1970-01-01, was a Thursday. */
 export const EPOCH_WEEKDAY = 4;
 

@@ -19,7 +19,7 @@ export const calendarStrings = {
   markerNames: { holiday: 'holiday', payday: 'payday' },
   week: 'Week',
   payPeriod: 'Pay period',
-  eachPayPeriod: 'Each job’s pay period',
+  eachPayPeriod: "Each job's pay period",
   empty: 'No shifts yet — add one or set up a rotation.',
   noUpcomingShifts: 'No upcoming shifts',
   noUpcomingShiftsHint: 'Add your next one',

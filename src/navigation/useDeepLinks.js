@@ -3,12 +3,13 @@ import { Linking } from 'react-native';
 import { useSelectionActions } from '../contexts/SelectionContext.js';
 import { getMonth } from '../domain/dates.js';
 import { parseDeepLink } from '../domain/widget/deepLinks.js';
+import { useLinkListener } from '../hooks/useLinkListener.js';
 
 /** Opens the link that launched the app, and each one that arrives while it runs. */
 export function useDeepLinks(navigationRef) {
   const { showMonth, selectDate, selectWorkplace } = useSelectionActions();
 
-  const openLink = useEffectEvent((url) => {
+  function openLink(url) {
     const link = parseDeepLink(url);
     if (!link) return;
     const tabsRoute = navigationRef.current?.getRootState()?.routes[0];
@@ -25,11 +26,12 @@ export function useDeepLinks(navigationRef) {
     }
     // A single action, so that an edited form's discard guard can defer or drop all of it.
     navigationRef.resetRoot({ index: routes.length - 1, routes });
-  });
+  }
+
+  const openInitialLink = useEffectEvent(openLink);
+  useLinkListener(openLink);
 
   useEffect(() => {
-    Linking.getInitialURL().then((url) => openLink(url));
-    const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-    return () => subscription.remove();
+    Linking.getInitialURL().then((url) => openInitialLink(url));
   }, []);
 }

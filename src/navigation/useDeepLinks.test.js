@@ -3,8 +3,7 @@ import { Linking } from 'react-native';
 import { createFakeStorage } from '../../dev/fakeStorage.js';
 import { buildClinic, buildShift, buildWorkplace } from '../../test/builders.js';
 import { getDayCell, getDayLabel } from '../../test/calendarQueries.js';
-import { resumeApp } from '../../test/deviceEvents.js';
-import { flushUpdates } from '../../test/flushUpdates.js';
+import { receiveLink, resumeApp } from '../../test/deviceEvents.js';
 import { renderApp } from '../../test/renderApp.js';
 import { fillField, press } from '../../test/userActions.js';
 
@@ -13,11 +12,6 @@ const DAY_LINK = 'twelves://day/2027-03-18';
 function launchWithLink(url, options) {
   Linking.getInitialURL.mockResolvedValueOnce(url);
   return renderApp(options);
-}
-
-function receiveLink(url) {
-  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
-  return flushUpdates(() => handleUrl({ url }));
 }
 
 function queryDaySheet() {
@@ -131,4 +125,13 @@ describe.each([
 
     expect(queryDaySheet()).toBeOnTheScreen();
   });
+});
+
+test('a link closes an open picker, which would cover the Day Sheet', async () => {
+  await renderApp();
+  await press('January 2027');
+
+  await receiveLink(DAY_LINK);
+
+  expect(queryDaySheet()).toBeOnTheScreen();
 });

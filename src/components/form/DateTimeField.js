@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { useToday } from '../../contexts/ClockContext.js';
+import { getYear } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 import { DateTimePrompt } from '../DateTimePrompt.js';
@@ -15,10 +17,14 @@ import { FieldOutline } from './FieldOutline.js';
  */
 export function DateTimeField({ name, mode, label, hint, emptyText, initialValue, onChange }) {
   const { field, fieldState } = useController({ name });
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatShortDate, formatTime } = useFormatters();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = mode === 'date' ? formatDate : formatTime;
   const valueText = field.value === null ? emptyText : formatValue(field.value);
+  // A weekday and a year do not both fit in a half-width field.
+  const hasYear =
+    mode === 'date' && field.value !== null && getYear(field.value) !== getYear(today);
 
   function handleOpen() {
     Keyboard.dismiss();
@@ -41,7 +47,7 @@ export function DateTimeField({ name, mode, label, hint, emptyText, initialValue
         isInvalid={fieldState.invalid}
         onPress={handleOpen}
       >
-        <Text variant="subtitle">{valueText}</Text>
+        <Text variant="subtitle">{hasYear ? formatShortDate(field.value) : valueText}</Text>
       </FieldOutline>
       {isOpen && (
         <DateTimePrompt

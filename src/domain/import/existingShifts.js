@@ -1,4 +1,5 @@
 import { addDays, getEarlierDate, getLaterDate } from '../dates.js';
+import { getEventUid } from '../export/eventUid.js';
 import { groupBy } from '../records.js';
 import { listShiftsByPayDate } from '../shifts/listShifts.js';
 import { isCancelled } from '../shifts/shiftStatus.js';
@@ -24,7 +25,7 @@ export function indexExistingShifts(schedule, workplaceId, candidates) {
     return candidate !== undefined && !hasSameTiming(shift, candidate);
   };
   const nearbyShifts = listNearbyShifts(schedule, candidates);
-  const shiftsByExportUid = new Map(nearbyShifts.map((shift) => [`${shift.id}@twelves`, shift]));
+  const shiftsByExportUid = new Map(nearbyShifts.map((shift) => [getEventUid(shift), shift]));
   const unmovedShifts = nearbyShifts.filter(
     (shift) => shift.workplaceId === workplaceId && !isMovedByFile(shift),
   );

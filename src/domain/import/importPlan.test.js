@@ -289,7 +289,7 @@ describe('importing again', () => {
     expect(listOutcomes(SCHEDULE, FILE, { workplaceId: 'clinic' })).toEqual(['existing']);
   });
 
-  test('a change of the device’s time zone makes no duplicate', () => {
+  test("a change of the device's time zone makes no duplicate", () => {
     const schedule = importCalendar(EMPTY_SCHEDULE, readRoster('zoned-feed.ics'));
     setTimeZone('Asia/Kolkata');
     expect(importCalendar(schedule, readRoster('zoned-feed.ics'), { selectsAll: true })).toEqual(
@@ -311,7 +311,7 @@ describe('removal offers', () => {
       .filter((item) => item.action === 'remove')
       .map((item) => item.date);
 
-  test('only future imported shifts within the file’s dates are offered', () => {
+  test("only future imported shifts within the file's dates are offered", () => {
     expect(listRemovalDates(SCHEDULE, REVISED_FILE)).toEqual(['2027-01-20']);
   });
 

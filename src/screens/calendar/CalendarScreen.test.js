@@ -112,7 +112,7 @@ describe('the totals', () => {
         ...buildJanuaryShifts([26], { workplaceId: 'clinic' }),
       ],
     });
-    expect(screen.getByLabelText('Each job’s pay period, $1,080.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText("Each job's pay period, $1,080.00")).toBeOnTheScreen();
   });
 
   test('keep their overtime when the calendar week starts on Monday', async () => {

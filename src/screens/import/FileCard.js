@@ -15,7 +15,7 @@ export function FileCard() {
     <Card isList>
       <ListRow
         icon="calendar-text-outline"
-        title={fileName}
+        title={fileName ?? importStrings.unnamedFile}
         description={dates}
         aria-label={joinSpoken(importStrings.changeFile, fileName, dates)}
         trailing={

@@ -91,7 +91,7 @@ test('deselecting the only group leaves nothing to import', async () => {
   expect(screen.getByLabelText('Nothing selected')).toBeDisabled();
 });
 
-test('a group’s type can be changed', async () => {
+test("a group's type can be changed", async () => {
   const services = await reviewText(ROSTER);
   await press('Shift type for ICU, Day', 'OT', 'Import 3 shifts');
   expect(await readShifts(services)).toMatchObject(Array(3).fill({ type: 'OT' }));
@@ -145,7 +145,7 @@ describe('importing again', () => {
 
   test('an unchanged file is up to date', async () => {
     await reviewText(ROSTER, SCHEDULE);
-    expect(screen.getByText('You’re up to date')).toBeOnTheScreen();
+    expect(screen.getByText("You're up to date")).toBeOnTheScreen();
     expect(screen.getAllByText('Already there')).toHaveLength(3);
   });
 
@@ -167,7 +167,7 @@ describe('the date range', () => {
     await chooseFile(buildFile(buildCalendar(buildShiftEvent('old', '2026-06-01'))));
     expect(screen.getByText('This file covers Jun 1, 2026.')).toBeOnTheScreen();
 
-    await press('Include all of this file’s dates', 'Review shifts');
+    await press("Include all of this file's dates", 'Review shifts');
 
     expect(screen.getByLabelText('Import 1 shift')).toBeEnabled();
   });
@@ -194,9 +194,9 @@ describe('choosing a file', () => {
     [
       'a failed read',
       buildFile('', { readText: () => Promise.reject(new Error('EIO')) }),
-      'Couldn’t open this file',
+      "Couldn't open this file",
     ],
-    ['a PDF', buildFile('%PDF-1.7'), 'This isn’t a calendar file'],
+    ['a PDF', buildFile('%PDF-1.7'), "This isn't a calendar file"],
   ])('%s shows its state', async (_, file, expectedTitle) => {
     await chooseFile(file);
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();

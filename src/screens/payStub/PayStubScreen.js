@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { FieldRow } from '../../components/form/FieldRow.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { MoneyField } from '../../components/form/MoneyField.js';
@@ -66,9 +66,7 @@ export function PayStubScreen({ route }) {
         <ComparisonNotice schema={schema} earnings={earnings} />
       </Card>
       <HoursCard earnings={earnings} savedStub={savedStub} />
-      {savedStub && (
-        <Button variant="destructiveText" label={payStubStrings.remove} onPress={handleRemove} />
-      )}
+      {savedStub && <DeleteButton label={payStubStrings.remove} onPress={handleRemove} />}
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { Button } from '../../components/Button.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -31,14 +31,7 @@ export function DeleteRotationButton({ rotation, onDeleted }) {
     if (change) onDeleted();
   }
 
-  return (
-    <Button
-      variant="destructiveText"
-      icon="trash-can-outline"
-      label={rotationStrings.delete}
-      onPress={handleDelete}
-    />
-  );
+  return <DeleteButton label={rotationStrings.delete} onPress={handleDelete} />;
 }
 
 function listChoices(pastShiftCount) {

@@ -65,3 +65,8 @@ test('after a render error, the recovery screen reopens the app with its data', 
 
   expect(getWeekTotal()).toBe('$600.00');
 });
+
+test('a launch deletes the file of the last export', async () => {
+  const { fileExporter } = await renderApp();
+  expect(fileExporter.deleteExportedFiles).toHaveBeenCalledTimes(1);
+});

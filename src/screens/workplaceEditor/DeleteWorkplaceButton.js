@@ -1,4 +1,4 @@
-import { Button } from '../../components/Button.js';
+import { DeleteButton } from '../../components/DeleteButton.js';
 import { useDataActions, useSchedule } from '../../contexts/DataContext.js';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -27,14 +27,7 @@ export function DeleteWorkplaceButton() {
     if (await updateSchedule((current) => deleteWorkplace(current, draft.id, options))) leaveForm();
   }
 
-  return (
-    <Button
-      variant="destructiveText"
-      icon="trash-can-outline"
-      label={workplaceStrings.delete}
-      onPress={handleDelete}
-    />
-  );
+  return <DeleteButton label={workplaceStrings.delete} onPress={handleDelete} />;
 }
 
 function listChoices(shiftCount) {

@@ -1,11 +1,11 @@
 // An "instant" is epoch milliseconds. A "wall clock" is a local date and time, encoded as the epoch
 // milliseconds of the same date and time in UTC. A "zone" is a function from an instant to its UTC
 // offset in milliseconds. A "calendar time" is `{ wallClock, zone, isDate }`.
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/times.js';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.js';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_HOUR } from '../../domain/times.js';
 import { InvalidComponentError } from './calendarErrors.js';
 
 export const MILLISECONDS_PER_HOUR = MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
-export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 const DATE_TIME =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-3]):?([0-5]\d)(?::?(?:[0-5]\d|60))?(Z)?)?$/i;

@@ -1,8 +1,9 @@
 // An occurrence is `{ definition, day, startInstant, endInstant }`. `day` is the epoch day that
 // identifies it within its series, on the series' own wall clock.
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { InvalidComponentError } from './calendarErrors.js';
 import { MAX_EVENT_DAYS } from './calendarLimits.js';
-import { getWallClockDay, MILLISECONDS_PER_DAY, toInstant } from './calendarTimes.js';
+import { getWallClockDay, toInstant } from './calendarTimes.js';
 import { expandRecurrence } from './expandRecurrence.js';
 
 export function isRecurring({ rules, addedTimes, recurrenceId }) {

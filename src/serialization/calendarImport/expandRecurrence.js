@@ -1,8 +1,13 @@
 // The iterator of ical.js can loop forever inside one `next()`, turns February 29 into March 1, and
 // cannot skip ahead. This expansion visits only the periods of a window, and counts its steps.
-import { DAYS_PER_WEEK, EPOCH_WEEKDAY, getModulo } from '../../domain/dates.js';
+import {
+  DAYS_PER_WEEK,
+  EPOCH_WEEKDAY,
+  getModulo,
+  MILLISECONDS_PER_DAY,
+} from '../../domain/dates.js';
 import { MILLISECONDS_PER_MINUTE } from '../../domain/times.js';
-import { getWallClockDay, MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from './calendarTimes.js';
+import { getWallClockDay, MILLISECONDS_PER_HOUR } from './calendarTimes.js';
 
 const MONTHS_PER_YEAR = 12;
 /** Setting up a period takes about as long as examining this many days. */

@@ -1,4 +1,4 @@
-import { fromEpochDay, toEpochDay } from '../../domain/dates.js';
+import { fromEpochDay, toEpochDay, MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { groupBy } from '../../domain/records.js';
 import { toLocalTimestamp } from '../../domain/times.js';
 import { getLenientText, readComponents } from './calendarComponents.js';
@@ -9,7 +9,7 @@ import {
   MAX_OCCURRENCE_COUNT,
   MAX_RECURRENCE_STEPS,
 } from './calendarLimits.js';
-import { getDeviceDay, getDeviceOffset, MILLISECONDS_PER_DAY, toInstant } from './calendarTimes.js';
+import { getDeviceDay, getDeviceOffset, toInstant } from './calendarTimes.js';
 import { groupIntoSeries } from './eventSeries.js';
 import { readSeries } from './readSeries.js';
 import { createZoneResolver } from './timeZones.js';

@@ -1,13 +1,8 @@
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { SHIFT_TYPES } from '../../domain/shifts/shiftTypes.js';
 import { getPropertyText, listProperties } from './calendarComponents.js';
 import { InvalidComponentError } from './calendarErrors.js';
-import {
-  getDeviceOffset,
-  MILLISECONDS_PER_DAY,
-  parseCalendarTime,
-  parseDuration,
-  toInstant,
-} from './calendarTimes.js';
+import { getDeviceOffset, parseCalendarTime, parseDuration, toInstant } from './calendarTimes.js';
 import { parseRecurrenceRule } from './recurrenceRule.js';
 
 const ONE_DAY = { wallClockLength: MILLISECONDS_PER_DAY, elapsedLength: 0 };

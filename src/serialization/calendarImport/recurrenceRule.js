@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
+import { MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { CalendarRefusalError, InvalidComponentError } from './calendarErrors.js';
-import { MILLISECONDS_PER_DAY, parseCalendarTime, toInstant } from './calendarTimes.js';
+import { parseCalendarTime, toInstant } from './calendarTimes.js';
 
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 const MAX_MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];

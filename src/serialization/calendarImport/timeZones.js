@@ -1,9 +1,9 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import { DAYS_PER_WEEK } from '../../domain/dates.js';
+import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { getOffsetMinutes, MILLISECONDS_PER_MINUTE } from '../../domain/times.js';
 import { getPropertyText, listProperties } from './calendarComponents.js';
 import { catchInvalidComponent, InvalidComponentError } from './calendarErrors.js';
-import { MILLISECONDS_PER_DAY, parseCalendarTime, toInstant } from './calendarTimes.js';
+import { parseCalendarTime, toInstant } from './calendarTimes.js';
 import { expandRecurrence } from './expandRecurrence.js';
 import { parseRecurrenceRule } from './recurrenceRule.js';
 

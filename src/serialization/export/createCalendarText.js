@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { getEventUid } from '../../domain/export/eventUid.js';
 import { isCancelled, isOnDuty } from '../../domain/shifts/shiftStatus.js';
 import { MILLISECONDS_PER_MINUTE } from '../../domain/times.js';
 import { exportFileStrings } from '../../i18n/exportStrings.js';
@@ -25,7 +26,7 @@ export function createCalendarText({ rows }, options) {
 function createEvent({ shift, workplace }, { now, includesNotes, alertMinutes }) {
   const summary = getSummary(shift);
   const event = createComponent('vevent', {
-    uid: `${shift.id}@twelves`,
+    uid: getEventUid(shift),
     dtstamp: toUtcTime(now),
     // A calendar replaces an event only with a later revision. Shifts store no revision number.
     sequence: Math.floor(now / MILLISECONDS_PER_MINUTE),

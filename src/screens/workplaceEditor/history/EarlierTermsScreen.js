@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { DateTimeField } from '../../../components/form/DateTimeField.js';
 import { createAmountField } from '../../../components/form/fieldSchemas.js';
 import { FormScreen } from '../../../components/form/FormScreen.js';
@@ -56,12 +56,7 @@ export function EarlierTermsScreen({ route }) {
         <BaseRateField />
       </Card>
       <TermsCards termsIndex={termsIndex} />
-      <Button
-        variant="destructiveText"
-        icon="trash-can-outline"
-        label={payHistoryStrings.removeEarlier}
-        onPress={handleRemove}
-      />
+      <DeleteButton label={payHistoryStrings.removeEarlier} onPress={handleRemove} />
       <Hint isCentered>{payHistoryStrings.removeEarlierHint}</Hint>
     </FormScreen>
   );

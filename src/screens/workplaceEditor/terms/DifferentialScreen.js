@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { ChoiceChips } from '../../../components/ChoiceChips.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { DateTimeField } from '../../../components/form/DateTimeField.js';
 import { createAmountField, createNameField } from '../../../components/form/fieldSchemas.js';
 import { FormScreen } from '../../../components/form/FormScreen.js';
@@ -80,11 +80,7 @@ export function DifferentialScreen({ route }) {
         {isWeekly && <WeekdayField name="endWeekday" label={differentialStrings.untilDay} />}
       </Card>
       {findById(terms.differentials, differential.id) && (
-        <Button
-          variant="destructiveText"
-          label={differentialStrings.remove}
-          onPress={handleRemove}
-        />
+        <DeleteButton label={differentialStrings.remove} onPress={handleRemove} />
       )}
     </FormScreen>
   );
