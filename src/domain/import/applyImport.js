@@ -1,7 +1,7 @@
 import { isGeneratedShift } from '../rotations/expandRotation.js';
 import { saveShift } from '../shifts/shiftEdits.js';
 import { shiftSchema } from '../shifts/shiftSchema.js';
-import { fitBreak } from './candidateActions.js';
+import { getValidBreakMinutes } from './candidateActions.js';
 import { toCustomName } from './eventTitles.js';
 
 /**
@@ -37,7 +37,7 @@ function createImportedShift(
     id: createId(),
     workplaceId,
     customName: toCustomName(candidate),
-    breakMin: isOnCall ? 0 : fitBreak(breakMin, shift),
+    breakMin: isOnCall ? 0 : getValidBreakMinutes(breakMin, shift),
     onCallRate: isOnCall ? onCallRate : null,
     importKey: candidate.key,
   });

@@ -70,12 +70,12 @@ function moveToCandidate(shift, candidate) {
     start,
     end,
     type: followsTimes ? guessedType : shift.type,
-    breakMin: fitBreak(shift.breakMin, candidate),
+    breakMin: getValidBreakMinutes(shift.breakMin, candidate),
   };
 }
 
 /** Returns `breakMin`, or 0 when it would leave no paid time between the `timestamps`. */
-export function fitBreak(breakMin, timestamps) {
+export function getValidBreakMinutes(breakMin, timestamps) {
   return breakMin < getElapsedMinutes(timestamps) ? breakMin : 0;
 }
 

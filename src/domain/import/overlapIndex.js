@@ -1,21 +1,20 @@
-import { MINUTES_PER_DAY, toEpochMinute } from '../times.js';
+import { MILLISECONDS_PER_DAY } from '../dates.js';
+import { isOverlap } from '../shifts/shiftOverlaps.js';
 
 /** Returns a growing set of shifts that answers overlap queries without scanning all of them. */
 export function createOverlapIndex(initialShifts) {
-  const intervalsByDay = new Map();
+  const shiftsByDay = new Map();
 
   function addShift(shift) {
-    const interval = toInterval(shift);
-    for (const day of listEpochDays(interval)) {
-      if (intervalsByDay.has(day)) intervalsByDay.get(day).push(interval);
-      else intervalsByDay.set(day, [interval]);
+    for (const day of listEpochDays(shift)) {
+      if (shiftsByDay.has(day)) shiftsByDay.get(day).push(shift);
+      else shiftsByDay.set(day, [shift]);
     }
   }
 
   function hasOverlap(shift) {
-    const { start, end } = toInterval(shift);
-    return listEpochDays({ start, end }).some((day) =>
-      intervalsByDay.get(day)?.some((other) => other.start < end && start < other.end),
+    return listEpochDays(shift).some((day) =>
+      shiftsByDay.get(day)?.some((other) => isOverlap(shift, other)),
     );
   }
 
@@ -23,14 +22,8 @@ export function createOverlapIndex(initialShifts) {
   return { addShift, hasOverlap };
 }
 
-function toInterval(shift) {
-  return { start: toEpochMinute(shift.start), end: toEpochMinute(shift.end) };
-}
-
 function listEpochDays({ start, end }) {
-  const days = [];
-  for (let day = Math.floor(start / MINUTES_PER_DAY); day * MINUTES_PER_DAY < end; day += 1) {
-    days.push(day);
-  }
-  return days;
+  const firstDay = Math.floor(Date.parse(start) / MILLISECONDS_PER_DAY);
+  const lastDay = Math.floor(Date.parse(end) / MILLISECONDS_PER_DAY);
+  return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index);
 }

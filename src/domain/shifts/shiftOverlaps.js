@@ -14,7 +14,7 @@ export function findOverlappingShifts(schedule, shift) {
   }).filter((other) => other.id !== shift.id && !isCancelled(other) && isOverlap(shift, other));
 }
 
-function isOverlap(first, second) {
+export function isOverlap(first, second) {
   return (
     Date.parse(first.start) < Date.parse(second.end) &&
     Date.parse(second.start) < Date.parse(first.end)

@@ -105,7 +105,7 @@ export function getPropertyText(component, name) {
 }
 
 /** Like `getPropertyText`, but returns "" for a malformed line. */
-export function getLenientText(component, name) {
+export function getPropertyTextOrEmpty(component, name) {
   return catchInvalidComponent(
     () => getPropertyText(component, name),
     () => '',

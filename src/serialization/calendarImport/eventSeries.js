@@ -1,12 +1,15 @@
 import { groupBy } from '../../domain/records.js';
-import { getLenientText } from './calendarComponents.js';
+import { getPropertyTextOrEmpty } from './calendarComponents.js';
 
 /**
  * Groups VEVENT components by UID into `{ uid, masters, overrides }`, without outdated revisions.
  * An override has a RECURRENCE-ID. There are several masters where a feed reuses a UID.
  */
 export function groupIntoSeries(components) {
-  const groups = groupBy(components, (component) => getLenientText(component, 'UID') || component);
+  const groups = groupBy(
+    components,
+    (component) => getPropertyTextOrEmpty(component, 'UID') || component,
+  );
   return Array.from(groups, ([uid, group]) => {
     const current = group.length === 1 ? group : removeOutdatedRevisions(group);
     return {
@@ -18,10 +21,12 @@ export function groupIntoSeries(components) {
 }
 
 function removeOutdatedRevisions(components) {
-  const groups = groupBy(components, (component) => getLenientText(component, 'RECURRENCE-ID'));
+  const groups = groupBy(components, (component) =>
+    getPropertyTextOrEmpty(component, 'RECURRENCE-ID'),
+  );
   return [...groups.values()].flatMap((revisions) => {
     const sequences = revisions.map(
-      (revision) => Number(getLenientText(revision, 'SEQUENCE')) || 0,
+      (revision) => Number(getPropertyTextOrEmpty(revision, 'SEQUENCE')) || 0,
     );
     const latestSequence = sequences.reduce((latest, sequence) => Math.max(latest, sequence));
     return revisions.filter((_, index) => sequences[index] === latestSequence);

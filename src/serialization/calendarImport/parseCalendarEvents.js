@@ -1,7 +1,7 @@
 import { fromEpochDay, toEpochDay, MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { groupBy } from '../../domain/records.js';
 import { toLocalTimestamp } from '../../domain/times.js';
-import { getLenientText, readComponents } from './calendarComponents.js';
+import { getPropertyTextOrEmpty, readComponents } from './calendarComponents.js';
 import { CalendarRefusalError } from './calendarErrors.js';
 import {
   createQuota,
@@ -51,7 +51,7 @@ function readCalendar(icsText, range) {
     startDays: [],
   };
   const occurrences = groupIntoSeries(components).flatMap((series) => readSeries(series, context));
-  const isCancellation = getLenientText(calendar, 'METHOD').toUpperCase() === 'CANCEL';
+  const isCancellation = getPropertyTextOrEmpty(calendar, 'METHOD').toUpperCase() === 'CANCEL';
 
   return {
     events: makeKeysUnique(occurrences)

@@ -1,5 +1,5 @@
 import { fromEpochDay, isInRange } from '../../domain/dates.js';
-import { getLenientText } from './calendarComponents.js';
+import { getPropertyTextOrEmpty } from './calendarComponents.js';
 import { catchInvalidComponent } from './calendarErrors.js';
 import { getDeviceDay, getUtcOffset, getWallClockDay, parseCalendarTime } from './calendarTimes.js';
 import { isRecurring, listOccurrences, listOverrideOccurrences } from './eventOccurrences.js';
@@ -12,7 +12,7 @@ import { readEvent, readRecurrenceId } from './readEvent.js';
 export function readSeries({ uid, masters, overrides }, context) {
   const isUidReused =
     masters.length > 1 &&
-    new Set(masters.map((master) => getLenientText(master, 'DTSTART'))).size > 1;
+    new Set(masters.map((master) => getPropertyTextOrEmpty(master, 'DTSTART'))).size > 1;
   let seriesDefinition;
 
   function readOccurrences(component, series, expandDefinition) {
@@ -66,13 +66,14 @@ function listRecurrenceIds(overrides, definition, { getZone, consumeSteps }) {
 /** An event that is known to start outside the range is not reported. */
 function reportError({ code, value }, { uid, component }, context) {
   const date = catchInvalidComponent(
-    () => fromEpochDay(estimateDay(parseCalendarTime(getLenientText(component, 'DTSTART')))),
+    () =>
+      fromEpochDay(estimateDay(parseCalendarTime(getPropertyTextOrEmpty(component, 'DTSTART')))),
     () => null,
   );
   const canRecur = component.lines.has('RRULE') || component.lines.has('RDATE');
   if (date !== null && !canRecur && !isInRange(date, context.range)) return;
   context.consumeOccurrences(1);
-  const title = getLenientText(component, 'SUMMARY');
+  const title = getPropertyTextOrEmpty(component, 'SUMMARY');
   context.errors.push({ code, isRefusal: false, uid, title, date, value });
 }
 
