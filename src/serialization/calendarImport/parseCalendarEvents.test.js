@@ -238,6 +238,12 @@ describe('unreadable events', () => {
     ['invalidRecurrence', [START, 'DURATION:PT8H', 'RRULE:FREQ=SOMETIMES']],
     ['invalidRecurrence', [START, 'DURATION:PT8H', 'RRULE:FREQ=DAILY;COUNT=0']],
     ['invalidRecurrence', [START, 'DURATION:PT8H', 'RRULE:FREQ=DAILY;CUONT=3']],
+    ['invalidRecurrence', [START, 'DURATION:PT8H', 'RRULE:FREQ=MINUTELY;COUNT=2']],
+    ['invalidRecurrence', [START, 'DURATION:PT8H', 'RRULE:FREQ=SECONDLY;UNTIL=20270211T000000Z']],
+    [
+      'invalidRecurrence',
+      [START, 'DURATION:PT8H', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;UNTIL=20280101'],
+    ],
     ['malformedLine', ['DTSTART;TZID="America/Chicago:20270210T070000']],
   ])('%s is reported for %j, and the other event is read', (code, lines) => {
     expect(parseComponents(buildEvent('SUMMARY:Broken', ...lines), VALID_EVENT)).toMatchObject({

@@ -12,12 +12,17 @@ const SUPPORTED_PART =
 /** Parses the RRULE `text`. Parts that it leaves open come from the calendar time `start`. */
 export function parseRecurrenceRule(text, start) {
   const ruleText = text.toUpperCase();
-  const { freq: frequency, interval, count, wkst, parts } = parseRuleParts(ruleText);
-  if (frequency === 'SECONDLY' || frequency === 'MINUTELY' || hasImpossibleMonthDay(parts)) {
+  const { freq: frequency, interval, count, until, wkst, parts } = parseRuleParts(ruleText);
+  const isTooFrequent = frequency === 'SECONDLY' || frequency === 'MINUTELY';
+  const isImpossible = hasImpossibleMonthDay(parts);
+  // COUNT does not bound a rule that never produces an occurrence.
+  if (until === null && (isImpossible || (isTooFrequent && count === null))) {
     throw new CalendarRefusalError('unboundedRecurrence');
   }
   const isSupported =
     frequency !== null &&
+    !isTooFrequent &&
+    !isImpossible &&
     ruleText.split(';').every((part) => SUPPORTED_PART.test(part)) &&
     (frequency !== 'HOURLY' || Object.keys(parts).length === 0);
   if (!isSupported) throw new InvalidComponentError('invalidRecurrence', text);
