@@ -49,7 +49,7 @@ test('import with all-day, long and unreadable events', async ({ app, page }) =>
 test('import with long titles and overlaps', async ({ app, page }) => {
   await app.open('typical');
   await openFile(
-    { app, page },
+    app,
     readRoster('zoned-feed.ics'),
     'Pediatric step-down unit schedule, spring 2027 (final).ics',
   );
@@ -108,4 +108,35 @@ test('importing again', async ({ app, page }) => {
   await scrollToEnd(page);
   await app.press(/^No longer in this file/);
   await app.captureScreen('import-removal');
+});
+
+test('importing again after new titles and edits', async ({ app, page }) => {
+  const unchangedEvent = buildShiftEvent('a', '2027-01-18');
+  await app.open('oneWorkplace');
+  await openFile(
+    app,
+    buildCalendar(
+      unchangedEvent,
+      buildShiftEvent('b', '2027-01-19'),
+      buildShiftEvent('c', '2027-01-22'),
+    ),
+  );
+  await app.press('Review shifts', 'Import 3 shifts');
+  await app.press('Dismiss', /^Monday, January 18/);
+  await app.pickValue('Move', '2027-01-20');
+  await app.press('Dismiss');
+  await page.goto('/');
+  await openFile(
+    app,
+    buildCalendar(
+      buildShiftEvent('past', '2027-01-05'),
+      unchangedEvent,
+      buildShiftEvent('b', '2027-01-19', { title: 'On call' }),
+      buildShiftEvent('c', '2027-01-22', { title: 'OFF' }),
+    ),
+  );
+  await app.press('Review shifts');
+  await app.captureScreen('import-edited');
+  await scrollToEnd(page);
+  await app.captureScreen('import-retitled');
 });

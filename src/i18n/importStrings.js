@@ -26,7 +26,7 @@ export const importStrings = {
   chooseFile: 'Choose a file',
   chooseAnotherFile: 'Choose another file',
   reading: 'Reading your schedule…',
-  notImported: (fileName) => `Nothing was imported from ${fileName}.`,
+  notImported: (fileName) => `Nothing was imported from ${fileName ?? 'this file'}.`,
   refusals: {
     notCalendar: {
       title: "This isn't a calendar file",
@@ -73,7 +73,7 @@ export const importStrings = {
   eventTitle: (title) => formatExcerpt(title) || 'No title',
   noBreak: 'no unpaid break',
   missingTitle: 'No longer in this file',
-  missingHint: 'You imported these before. Select the ones to remove.',
+  missingHint: 'An earlier file had these. Select the ones to remove.',
   selectedCount: (count, total) => `${count} of ${total} selected`,
   existingCount: (count) => `${count} already there`,
   allDayCount: (count) => formatCount(count, 'all-day entry', 'all-day entries'),
@@ -90,6 +90,9 @@ export const importStrings = {
   part: (index, count) => `Part ${index + 1} of ${count}`,
   alreadyThere: 'Already there',
   movedFrom: (previous) => `Was ${previous}`,
+  movedHere: (timing) => `You changed this to ${timing}. Select to change it back.`,
+  restoredHere: 'You brought this back. Select to cancel it again.',
+  nowType: (type) => `Now ${shiftStrings.typeNames[type]}`,
   nowCancelled: 'Now cancelled',
   willRemove: 'Will be removed',
   warnings: {
@@ -97,6 +100,7 @@ export const importStrings = {
     timeOff: 'Looks like time off or a request',
     severalDays: 'Longer than 24 hours',
     worked: 'Already worked',
+    pastAddition: 'In the past. Select it if you worked it.',
     cancelledHere: 'Cancelled in Twelves. Select to bring it back.',
   },
   unreadableTitle: (count) => `${formatEventCount(count)} couldn't be read`,

@@ -1,33 +1,30 @@
 import { changeShiftDate, createShiftFromTemplate } from '../shifts/shiftTemplates.js';
 import { hasEnded, isCancelled } from '../shifts/shiftStatus.js';
 import { getElapsedMinutes } from '../shifts/shiftTiming.js';
-import { suggestsTimeOff } from './eventTitles.js';
-import { getTimesKey, hasSameTiming } from './existingShifts.js';
+import { getTypeCategory, toCustomName } from './eventTitles.js';
+import { getTimesKey, hasSameTiming } from './importCandidates.js';
+import { createLink } from './importLinks.js';
 
 const TIME_OF_DAY_TYPES = ['Day', 'Night'];
 
 /**
- * Returns `{ action, shift, previousShift, warning }` for `candidate`; see `createImportPlan`.
+ * Returns `{ action, shift, previousShift, link, warning }` for `candidate`; see `createImportPlan`.
  * `choice` is its group's `{ type }` or `{ template }`, if any.
  */
 export function planCandidate(candidate, choice, { existing, activeTimesKeys, now }) {
-  const importedShift =
-    existing.findImportedShift(candidate) ?? existing.findExportedShift(candidate);
-  if (importedShift && hasSameTiming(importedShift, candidate)) {
-    return planUpdate(importedShift, importedShift, candidate, now);
-  }
+  const match = existing.findMatch(candidate.key);
+  if (match && hasSameTiming(match.shift, candidate)) return planUpdate(match, now);
 
-  const draft = importedShift
-    ? moveToCandidate(importedShift, candidate)
-    : createDraft(candidate, choice);
+  const draft = match ? moveToCandidate(match.shift, candidate) : createDraft(candidate, choice);
   if (!draft) return { action: 'unmapped' };
 
+  const link = createLink(candidate);
   const equalShifts = existing.listShiftsWithTimes(draft);
   const equalShift = equalShifts.find(
     (shift) => existing.willBeCancelled(shift) === candidate.isCancelled,
   );
-  if (equalShift) return { action: 'existing', shift: equalShift };
-  if (importedShift) return planUpdate(importedShift, draft, candidate, now);
+  if (equalShift) return planExisting(equalShift, existing.isInFile(equalShift) ? undefined : link);
+  if (match) return planUpdate(match, now);
 
   const unlinkedShift = equalShifts.find((shift) => !existing.isInFile(shift));
   if (!unlinkedShift) {
@@ -35,8 +32,48 @@ export function planCandidate(candidate, choice, { existing, activeTimesKeys, no
   }
   const isReissued = candidate.isCancelled && activeTimesKeys.has(getTimesKey(candidate));
   return isReissued
-    ? { action: 'existing', shift: unlinkedShift }
-    : planUpdate(unlinkedShift, unlinkedShift, candidate, now);
+    ? planExisting(unlinkedShift)
+    : planUpdate({ candidate, shift: unlinkedShift, link, isChanged: true }, now);
+}
+
+function planExisting(shift, link) {
+  return { action: 'existing', shift, link };
+}
+
+/** `match` is a value of `matchCandidates`. */
+function planUpdate(match, now) {
+  const { candidate, shift: previousShift, link, isChanged, isMoved, isRetitled } = match;
+  // An event that changed only in title or status leaves the times that the user edited.
+  const needsMove = !hasSameTiming(previousShift, candidate) && (isMoved || !isChanged);
+  const movedShift = needsMove ? moveToCandidate(previousShift, candidate) : previousShift;
+  const needsRetitle = isRetitled && needsOtherType(previousShift, candidate);
+  const shift = { ...movedShift, ...(needsRetitle && getTitleFields(candidate)), ...link };
+  const editWarning = isChanged ? undefined : 'editedHere';
+
+  const isTimeOff = candidate.category === 'timeOff';
+  if (!isCancelled(previousShift) && (candidate.isCancelled || (isRetitled && isTimeOff))) {
+    const cancelledShift = { ...shift, status: 'cancelled' };
+    return { action: 'cancel', shift: cancelledShift, previousShift, warning: editWarning };
+  }
+  if (isCancelled(previousShift) && !candidate.isCancelled && !isTimeOff) {
+    const type = shift.type === 'Cancelled' ? candidate.guessedType : shift.type;
+    const restoredShift = { ...shift, type, status: 'scheduled' };
+    return { action: 'restore', shift: restoredShift, previousShift, warning: 'cancelledHere' };
+  }
+  if (!needsMove && !needsRetitle) return planExisting(previousShift, isChanged ? link : undefined);
+
+  // A finished shift may hold the hours that the user really worked, which the file does not know.
+  const warning = hasEnded(previousShift, now) ? 'worked' : editWarning;
+  return { action: needsMove ? 'move' : 'retitle', shift, previousShift, warning };
+}
+
+function needsOtherType(shift, candidate) {
+  if (candidate.isCancelled || candidate.category === 'timeOff') return false;
+  return candidate.category !== getTypeCategory(shift.type);
+}
+
+function getTitleFields(candidate) {
+  return { type: candidate.guessedType, customName: toCustomName(candidate) };
 }
 
 function createDraft(candidate, choice) {
@@ -55,9 +92,9 @@ function getStatus(candidate) {
 }
 
 /** A chosen or declared type confirms that the event is a shift. */
-function findWarning({ title, declaredType, guessedType, partCount }, choice) {
+function findWarning({ category, declaredType, guessedType, partCount }, choice) {
   if (choice || declaredType) return undefined;
-  if (suggestsTimeOff(title)) return 'timeOff';
+  if (category === 'timeOff') return 'timeOff';
   return partCount > 1 && guessedType !== 'OnCall' ? 'severalDays' : undefined;
 }
 
@@ -77,19 +114,4 @@ function moveToCandidate(shift, candidate) {
 /** Returns `breakMin`, or 0 when it would leave no paid time between the `timestamps`. */
 export function getValidBreakMinutes(breakMin, timestamps) {
   return breakMin < getElapsedMinutes(timestamps) ? breakMin : 0;
-}
-
-function planUpdate(previousShift, movedShift, candidate, now) {
-  if (candidate.isCancelled !== isCancelled(previousShift)) {
-    const type = movedShift.type === 'Cancelled' ? candidate.guessedType : movedShift.type;
-    const shift = { ...movedShift, type, status: getStatus(candidate) };
-    return candidate.isCancelled
-      ? { action: 'cancel', shift, previousShift }
-      : { action: 'restore', shift, previousShift, warning: 'cancelledHere' };
-  }
-  if (movedShift === previousShift) return { action: 'existing', shift: previousShift };
-
-  // A finished shift may hold the hours that the user really worked, which the file does not know.
-  const warning = hasEnded(previousShift, now) ? 'worked' : undefined;
-  return { action: 'move', shift: movedShift, previousShift, warning };
 }

@@ -19,6 +19,20 @@ export function guessShiftType({ title, start, end }) {
   return hour >= NIGHT_MIDPOINT_HOURS.start || hour < NIGHT_MIDPOINT_HOURS.end ? 'Night' : 'Day';
 }
 
+/** Returns "OnCall" or "PaidTimeOff", the types that a title can imply, or "" for ordinary work. */
+export function getTypeCategory(type) {
+  return type === 'OnCall' || type === 'PaidTimeOff' ? type : '';
+}
+
+/**
+ * Returns what the title means for pay: "timeOff" or a type category. For an all-day event it is the
+ * title itself, without the separator of an import tag.
+ */
+export function getEventCategory({ title, isAllDay, declaredType }, guessedType) {
+  if (isAllDay) return title.toLowerCase().replaceAll('|', '').slice(0, MAX_CUSTOM_NAME_LENGTH);
+  return !declaredType && suggestsTimeOff(title) ? 'timeOff' : getTypeCategory(guessedType);
+}
+
 /** Whether `title` reads as time off that may be unpaid, or as a request that may be declined. */
 export function suggestsTimeOff(title) {
   return TIME_OFF.test(title.replace(PAID_TIME_OFF, ''));

@@ -1,63 +1,49 @@
 import { addDays, getEarlierDate, getLaterDate } from '../dates.js';
-import { getEventUid } from '../export/eventUid.js';
 import { groupBy } from '../records.js';
 import { listShiftsByPayDate } from '../shifts/listShifts.js';
 import { isCancelled } from '../shifts/shiftStatus.js';
-import { toEpochMinute } from '../times.js';
+import { matchCandidates } from './eventMatches.js';
+import { getTimesKey, hasSameTiming } from './importCandidates.js';
+import { listLinkedShifts } from './importLinks.js';
 
 /** Covers a 25-hour shift whose stored offset is far from the device's. */
 const SEARCH_MARGIN_DAYS = 3;
 
-/** Equal for shifts and candidates with the same start and end, whatever their offsets. */
-export function getTimesKey({ start, end }) {
-  return `${toEpochMinute(start)}|${toEpochMinute(end)}`;
-}
-
 /** Returns the lookups that compare `candidates` with the workplace's stored and generated shifts. */
-export function indexExistingShifts(schedule, workplaceId, candidates) {
-  const candidatesByKey = new Map(candidates.map((candidate) => [candidate.key, candidate]));
-  const shiftsByImportKey = groupBy(
-    schedule.shifts.filter((shift) => candidatesByKey.has(shift.importKey)),
-    (shift) => shift.importKey,
+export function indexExistingShifts(schedule, candidates, { workplaceId, fileRange }) {
+  const nearbyShifts = listNearbyShifts(schedule, candidates);
+  const linkedShifts = listLinkedShifts(schedule);
+  const matchesByKey = matchCandidates(candidates, {
+    linkedShifts,
+    exportableShifts: [...schedule.shifts, ...nearbyShifts],
+    workplaceId,
+    fileRange,
+  });
+  const matchesByShiftId = new Map(
+    Array.from(matchesByKey.values(), (match) => [match.shift.id, match]),
   );
   const isMovedByFile = (shift) => {
-    const candidate = candidatesByKey.get(shift.importKey);
-    return candidate !== undefined && !hasSameTiming(shift, candidate);
+    const match = matchesByShiftId.get(shift.id);
+    return match?.isMoved && !hasSameTiming(shift, match.candidate);
   };
-  const nearbyShifts = listNearbyShifts(schedule, candidates);
-  const shiftsByExportUid = new Map(nearbyShifts.map((shift) => [getEventUid(shift), shift]));
   const unmovedShifts = nearbyShifts.filter(
     (shift) => shift.workplaceId === workplaceId && !isMovedByFile(shift),
   );
   const shiftsByTimes = groupBy(unmovedShifts, getTimesKey);
-  const isCancelledByFile = (shift) => Boolean(candidatesByKey.get(shift.importKey)?.isCancelled);
+  const isCancelledByFile = (shift) => {
+    const match = matchesByShiftId.get(shift.id);
+    return Boolean(match?.isChanged && match.candidate.isCancelled);
+  };
   const willBeCancelled = (shift) => isCancelled(shift) || isCancelledByFile(shift);
 
   return {
-    /** A shift at another workplace counts only when unmoved, as two feeds can share UIDs. */
-    findImportedShift(candidate) {
-      const shifts = shiftsByImportKey.get(candidate.key) ?? [];
-      return (
-        shifts.find((shift) => shift.workplaceId === workplaceId) ??
-        shifts.find((shift) => hasSameTiming(shift, candidate))
-      );
-    },
-    /** Finds the unchanged shift, at any workplace, that Twelves exported as `candidate`. */
-    findExportedShift(candidate) {
-      const shift = shiftsByExportUid.get(candidate.key);
-      return shift && hasSameTiming(shift, candidate) ? shift : undefined;
-    },
+    findMatch: (key) => matchesByKey.get(key),
     listShiftsWithTimes: (timestamps) => shiftsByTimes.get(getTimesKey(timestamps)) ?? [],
-    isInFile: (shift) => candidatesByKey.has(shift.importKey),
+    isInFile: (shift) => matchesByShiftId.has(shift.id),
     willBeCancelled,
     activeShifts: unmovedShifts.filter((shift) => !willBeCancelled(shift)),
+    linkedShifts: linkedShifts.filter((shift) => shift.workplaceId === workplaceId),
   };
-}
-
-export function hasSameTiming(shift, candidate) {
-  return candidate.isAllDay
-    ? shift.start.startsWith(candidate.date)
-    : getTimesKey(shift) === getTimesKey(candidate);
 }
 
 function listNearbyShifts(schedule, candidates) {

@@ -1,22 +1,25 @@
 // A "candidate" is one shift's worth of a calendar event. It has the event's fields, with its own
-// `key`, `start` and `end`, plus `groupKey`, `date`, `partIndex`, `partCount` and
-// `guessedType`.
+// `key`, `start` and `end`, plus `groupKey`, `date`, `partIndex`, `partCount`, `guessedType`,
+// `category` and `tag`.
 import { addDays, listDates } from '../dates.js';
 import { findTimingError, getLocalStartDate, getPayDate } from '../shifts/shiftTiming.js';
 import {
   createLocalTimestamp,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_HOUR,
+  toEpochMinute,
   toLocalTime,
   toLocalTimestamp,
 } from '../times.js';
-import { guessShiftType, suggestsCancellation } from './eventTitles.js';
+import { getEventCategory, guessShiftType, suggestsCancellation } from './eventTitles.js';
+import { createImportTag } from './importTag.js';
 
 /** `events` come from `parseCalendarEvents`. */
 export function listImportCandidates(events) {
-  return events.flatMap((event) => {
+  const candidates = events.flatMap((event) => {
     const parts = event.isAllDay ? splitIntoDays(event) : splitIntoShifts(event);
     const guessedType = event.declaredType ?? guessShiftType(event);
+    const category = getEventCategory(event, guessedType);
     return parts.map(({ start, end }, partIndex) => ({
       key: partIndex === 0 ? event.key : `${event.key}|part${partIndex + 1}`,
       groupKey: `${event.isAllDay ? 'allDay' : 'timed'}|${event.title.toLowerCase()}`,
@@ -31,8 +34,21 @@ export function listImportCandidates(events) {
         event.isCancelled || guessedType === 'Cancelled' || suggestsCancellation(event.title),
       declaredType: event.declaredType,
       guessedType,
+      category,
     }));
   });
+  return candidates.map((candidate) => ({ ...candidate, tag: createImportTag(candidate) }));
+}
+
+/** Equal for shifts and candidates with the same start and end, whatever their offsets. */
+export function getTimesKey({ start, end }) {
+  return `${toEpochMinute(start)}|${toEpochMinute(end)}`;
+}
+
+export function hasSameTiming(shift, candidate) {
+  return candidate.isAllDay
+    ? shift.start.startsWith(candidate.date)
+    : getTimesKey(shift) === getTimesKey(candidate);
 }
 
 /** Returns the `{ eventKey, partIndex }` of the candidate that has the key `importKey`. */

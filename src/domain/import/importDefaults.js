@@ -1,10 +1,11 @@
-import { addMonths, getMonth, getMonthRange } from '../dates.js';
+import { addMonths, getEarlierDate, getLaterDate, getMonth, getMonthRange } from '../dates.js';
 import {
   getDefaultTemplate,
   getDefaultType,
   getDefaultWorkplaceId,
 } from '../shifts/shiftDefaults.js';
 import { listActiveWorkplaces } from '../workplaces/workplaceQueries.js';
+import { listLinkedShifts } from './importLinks.js';
 
 const FUTURE_MONTH_COUNT = 12;
 
@@ -17,11 +18,24 @@ export function getDefaultImportRange(today) {
   };
 }
 
+/** Narrows `range` to the dates of the calendar that was parsed for it, without losing an event. */
+export function narrowImportRange(range, { events, errors, fileRange }) {
+  if (events.length === 0) return range;
+  const errorDates = errors.map((error) => error.date).filter(Boolean);
+  return {
+    startDate: getLaterDate(
+      range.startDate,
+      errorDates.reduce(getEarlierDate, fileRange.startDate),
+    ),
+    endDate: getEarlierDate(range.endDate, errorDates.reduce(getLaterDate, fileRange.endDate)),
+  };
+}
+
 /** Prefers the workplace that `events` were imported to before, then `filteredWorkplaceId`. */
 export function getDefaultImportWorkplaceId(schedule, events, filteredWorkplaceId) {
   const eventKeys = new Set(events.map((event) => event.key));
   const activeIds = listActiveWorkplaces(schedule).map((workplace) => workplace.id);
-  const importedShift = schedule.shifts.findLast(
+  const importedShift = listLinkedShifts(schedule).findLast(
     (shift) => eventKeys.has(shift.importKey) && activeIds.includes(shift.workplaceId),
   );
   return importedShift?.workplaceId ?? filteredWorkplaceId ?? getDefaultWorkplaceId(schedule);

@@ -1,9 +1,9 @@
 import { groupBy, memoizeByIdentity } from '../records.js';
-import { isCancelled } from '../shifts/shiftStatus.js';
+import { hasEnded, isCancelled } from '../shifts/shiftStatus.js';
 import { getElapsedMinutes, getLocalStartDate } from '../shifts/shiftTiming.js';
 import { planCandidate } from './candidateActions.js';
-import { getTimesKey, indexExistingShifts } from './existingShifts.js';
-import { listImportCandidates } from './importCandidates.js';
+import { indexExistingShifts } from './existingShifts.js';
+import { getTimesKey, listImportCandidates } from './importCandidates.js';
 import { listMissingShifts } from './missingShifts.js';
 import { createOverlapIndex } from './overlapIndex.js';
 
@@ -19,15 +19,19 @@ const getActiveTimesKeys = memoizeByIdentity(
  * maps a group's key to its chosen `{ type }`, or to a `{ template }` for an all-day group.
  *
  * Returns groups of `{ key, kind, title, items }`, where `kind` is "timed", "allDay" or "missing".
- * An item is `{ key, date, candidate, action, shift, previousShift, warning }`:
- * - `action` is "add", "move", "cancel", "restore" or "remove", or else "existing" or "unmapped",
- *   which change nothing.
+ * An item is `{ key, date, candidate, action, shift, previousShift, link, warning }`:
+ * - `action` is "add", "move", "retitle", "cancel", "restore" or "remove", or else "existing" or
+ *   "unmapped", which change no shift.
  * - `shift` is the result. For "add" it has only `type`, `start`, `end` and `status`.
+ * - `link` is set where an "existing" shift has yet to record this version of its event.
  * - `warning` names the reason why the item is not selected by default.
  */
 export function createImportPlan(schedule, calendar, { workplaceId, range, now, choices }) {
   const candidates = getCandidates(calendar.events);
-  const existing = indexExistingShifts(schedule, workplaceId, candidates);
+  const existing = indexExistingShifts(schedule, candidates, {
+    workplaceId,
+    fileRange: calendar.fileRange,
+  });
   const context = { existing, activeTimesKeys: getActiveTimesKeys(candidates), now };
   const items = candidates.map((candidate) => ({
     key: candidate.key,
@@ -37,7 +41,7 @@ export function createImportPlan(schedule, calendar, { workplaceId, range, now, 
   }));
 
   const itemsByGroup = groupBy(
-    warnOfOverlaps(items, existing.activeShifts),
+    warnOfPastAdditions(warnOfOverlaps(items, existing.activeShifts), context),
     (item) => item.candidate.groupKey,
   );
   const groups = Array.from(itemsByGroup, ([key, groupItems]) => {
@@ -46,13 +50,24 @@ export function createImportPlan(schedule, calendar, { workplaceId, range, now, 
   });
 
   const matchedShiftIds = new Set(items.map((item) => item.shift?.id));
-  const missingShifts = listMissingShifts(schedule, calendar, {
-    workplaceId,
-    range,
-    now,
-    matchedShiftIds,
-  });
+  const missingShifts = listMissingShifts(existing, calendar, { range, now, matchedShiftIds });
   return missingShifts.length > 0 ? [...groups, createMissingGroup(missingShifts)] : groups;
+}
+
+/** On dates imported before, a past event without a shift was probably deleted or left out. */
+function warnOfPastAdditions(items, { existing, now }) {
+  const lastMatchedItem = items.findLast((item) => existing.findMatch(item.key));
+  if (!lastMatchedItem) return items;
+  // A feed that continues into the future has new events after the last matched one.
+  const isPastFile = items.every((item) => hasEnded(item.candidate, now));
+  const isRepeatedAddition = ({ action, warning, date, shift }) =>
+    action === 'add' &&
+    !warning &&
+    hasEnded(shift, now) &&
+    (isPastFile || date <= lastMatchedItem.date);
+  return items.map((item) =>
+    isRepeatedAddition(item) ? { ...item, warning: 'pastAddition' } : item,
+  );
 }
 
 /** Overlapping shifts would be paid twice. Existing shifts take priority, then longer new ones. */

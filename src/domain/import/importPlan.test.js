@@ -13,7 +13,12 @@ import {
   readRoster,
   ROSTER_NAMES,
 } from '../../../test/calendarFiles.js';
-import { importCalendar, listPlanItems, planImport } from '../../../test/importHelpers.js';
+import {
+  importCalendar,
+  listOutcomes,
+  listPlanItems,
+  planImport,
+} from '../../../test/importHelpers.js';
 import { calculateGross } from '../../../test/payHelpers.js';
 import { TIME_ZONES } from '../../../test/timeZones.js';
 import { cancelShift, saveShift } from '../shifts/shiftEdits.js';
@@ -29,13 +34,6 @@ const buildCallFile = (start, duration) =>
   buildCalendar(buildEvent('UID:call', 'SUMMARY:Call', `DTSTART:${start}`, `DURATION:${duration}`));
 const FILE = buildFile('2027-02-01');
 const CANCELLED_FIELDS = { lines: ['STATUS:CANCELLED'] };
-
-/** Returns each item's action, followed by its warning if it has one. */
-function listOutcomes(schedule, icsText, options) {
-  return listPlanItems(schedule, icsText, options).map(({ action, warning }) =>
-    warning ? `${action}:${warning}` : action,
-  );
-}
 
 describe.each(TIME_ZONES)('on a device in %s', (timeZone) => {
   beforeEach(() => setTimeZone(timeZone));
@@ -237,7 +235,12 @@ describe('importing again', () => {
     expect(
       importCalendar(saveShift(SCHEDULE, editedShift), buildFile('2027-02-03')).shifts,
     ).toEqual([
-      { ...editedShift, start: '2027-02-03T07:00:00-05:00', end: '2027-02-03T19:00:00-05:00' },
+      {
+        ...editedShift,
+        start: '2027-02-03T07:00:00-05:00',
+        end: '2027-02-03T19:00:00-05:00',
+        importTag: expect.any(String),
+      },
     ]);
   });
 
@@ -255,7 +258,7 @@ describe('importing again', () => {
 
   test('a cancelled event cancels its shift', () => {
     expect(importCalendar(SCHEDULE, buildFile('2027-02-01', CANCELLED_FIELDS)).shifts).toEqual([
-      { ...SHIFT, status: 'cancelled' },
+      { ...SHIFT, status: 'cancelled', importTag: expect.any(String) },
     ]);
   });
 

@@ -12,6 +12,13 @@ export function listSelectedItems(groups, selection) {
   return groups.flatMap((group) => group.items.filter((item) => isItemSelected(item, selection)));
 }
 
+/** Returns the selected items, and those that only link an existing shift to its event. */
+export function listItemsToApply(groups, selection) {
+  return groups.flatMap((group) =>
+    group.items.filter((item) => item.link || isItemSelected(item, selection)),
+  );
+}
+
 /** Selects all of `items`, or none of them when all are already selected. */
 export function toggleItems(selection, items) {
   const selectableItems = items.filter(isSelectable);
@@ -30,8 +37,19 @@ export function countChanges(items) {
 
 /** Whether the file has shifts, and all of them are already in the schedule. */
 export function isPlanUpToDate(groups) {
-  const items = groups.flatMap((group) => group.items);
-  return !items.some(isSelectable) && items.some((item) => item.action === 'existing');
+  return hasExistingShifts(groups) && !groups.some((group) => group.items.some(isSelectable));
+}
+
+/** Whether the schedule has a shift, changed or not, for any event of the file. */
+export function hasExistingShifts(groups) {
+  return groups.some((group) =>
+    group.items.some((item) => item.action === 'existing' || item.previousShift),
+  );
+}
+
+/** Whether `item` gives its shift the import's on-call rate. */
+export function needsOnCallRate({ action, shift, previousShift }) {
+  return action !== 'remove' && shift.type === 'OnCall' && previousShift?.type !== 'OnCall';
 }
 
 /** Returns the distinct types of the shifts that `group` would add. */

@@ -5,32 +5,25 @@ import { getLocalStartDate } from '../shifts/shiftTiming.js';
 import { parseImportKey } from './importCandidates.js';
 
 /**
- * Returns the workplace's future imported shifts that lie within both `range` and the file's dates,
+ * Returns the workplace's future linked shifts that lie within both `range` and the file's dates,
  * and are not among `matchedShiftIds`. A shift whose event is unreadable is not missing.
  */
-export function listMissingShifts(
-  schedule,
-  calendar,
-  { workplaceId, range, now, matchedShiftIds },
-) {
-  const { events, errors, fileRange } = calendar;
+export function listMissingShifts(existing, calendar, { range, now, matchedShiftIds }) {
+  const { errors, fileRange } = calendar;
   if (!fileRange) return [];
-  const eventKeys = new Set(events.map((event) => event.key));
   const unreadablePrefixes = new Set(errors.map(({ uid, title }) => getKeyPrefix(uid ?? title)));
 
   function isCoveredByFile(shift) {
     const { eventKey, partIndex } = parseImportKey(shift.importKey);
-    if (eventKeys.has(eventKey)) return true;
+    if (existing.isInFile(shift) || (partIndex > 0 && existing.findMatch(eventKey))) return true;
     // Both ranges are of events' start dates, so a later part counts from its event's start.
     const date = addDays(getLocalStartDate(shift), -partIndex);
     return isInRange(date, range) && isInRange(date, fileRange);
   }
 
   return sortShifts(
-    schedule.shifts.filter(
+    existing.linkedShifts.filter(
       (shift) =>
-        shift.workplaceId === workplaceId &&
-        shift.importKey !== null &&
         !matchedShiftIds.has(shift.id) &&
         !hasStarted(shift, now) &&
         !unreadablePrefixes.has(getKeyPrefix(shift.importKey)) &&

@@ -36,6 +36,13 @@ const versionFields = {
   until: dateSchema.nullable().default(null),
 };
 
+/** Links the shift generated for `date` to a calendar event. */
+const importLinkSchema = z.object({
+  date: dateSchema,
+  importKey: z.string().min(1),
+  importTag: z.string().min(1),
+});
+
 export const rotationSchema = z.object({
   id: idSchema,
   workplaceId: idSchema,
@@ -44,6 +51,7 @@ export const rotationSchema = z.object({
   previousVersions: z
     .array(z.object({ effectiveEndDate: dateSchema, ...versionFields }))
     .default([]),
+  importLinks: z.array(importLinkSchema).default([]),
 });
 
 export const exceptionSchema = z.object({

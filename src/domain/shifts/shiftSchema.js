@@ -26,6 +26,7 @@ export const shiftSchema = z
     premiumIds: z.array(idSchema).default([]),
     bonus: amountSchema.nullable().default(null),
     importKey: z.string().min(1).nullable().default(null),
+    importTag: z.string().min(1).nullable().default(null),
   })
   .refine(
     (shift) => findTimingError(shift) === null,

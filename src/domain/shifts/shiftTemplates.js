@@ -33,6 +33,7 @@ export function createShiftFromTemplate(template, { id, workplaceId, date }) {
     premiumIds: [],
     bonus: null,
     importKey: null,
+    importTag: null,
   };
 }
 

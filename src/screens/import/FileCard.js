@@ -9,15 +9,16 @@ import { useImportDraft } from './ImportDraftContext.js';
 export function FileCard() {
   const { fileName, calendar, chooseFile } = useImportDraft();
   const { formatDateRange } = useFormatters();
+  const title = fileName ?? importStrings.unnamedFile;
   const dates = calendar.fileRange && formatDateRange(calendar.fileRange);
 
   return (
     <Card isList>
       <ListRow
         icon="calendar-text-outline"
-        title={fileName ?? importStrings.unnamedFile}
+        title={title}
         description={dates}
-        aria-label={joinSpoken(importStrings.changeFile, fileName, dates)}
+        aria-label={joinSpoken(importStrings.changeFile, title, dates)}
         trailing={
           <Text variant="label" color="primary">
             {importStrings.changeFile}

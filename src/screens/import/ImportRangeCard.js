@@ -1,5 +1,6 @@
 import { Card } from '../../components/Card.js';
 import { DateTimeField } from '../../components/form/DateTimeField.js';
+import { FieldRow } from '../../components/form/FieldRow.js';
 import { setFormValues } from '../../components/form/useSchemaForm.js';
 import { LinkButton } from '../../components/LinkButton.js';
 import { Notice } from '../../components/Notice.js';
@@ -18,20 +19,22 @@ export function ImportRangeCard() {
 
   return (
     <Card title={importStrings.dates} detail={!refusalCode && importStrings.eventCount(eventCount)}>
-      <DateTimeField
-        name="startDate"
-        mode="date"
-        label={importStrings.firstDay}
-        onChange={(date) => setFormValues(form, { endDate: getLaterDate(date, range.endDate) })}
-      />
-      <DateTimeField
-        name="endDate"
-        mode="date"
-        label={importStrings.lastDay}
-        onChange={(date) =>
-          setFormValues(form, { startDate: getEarlierDate(date, range.startDate) })
-        }
-      />
+      <FieldRow>
+        <DateTimeField
+          name="startDate"
+          mode="date"
+          label={importStrings.firstDay}
+          onChange={(date) => setFormValues(form, { endDate: getLaterDate(date, range.endDate) })}
+        />
+        <DateTimeField
+          name="endDate"
+          mode="date"
+          label={importStrings.lastDay}
+          onChange={(date) =>
+            setFormValues(form, { startDate: getEarlierDate(date, range.startDate) })
+          }
+        />
+      </FieldRow>
       {refusalCode && <Notice tone="error" {...importStrings.refusals[refusalCode]} />}
       {eventCount === 0 && <EmptyRangeNotice fileRange={calendar.fileRange} />}
       {!isSameRange(range, fullRange) && (

@@ -8,7 +8,9 @@ import { createImportPlan } from '../../domain/import/importPlan.js';
 import {
   countChanges,
   findNearestShift,
+  hasExistingShifts,
   isPlanUpToDate,
+  listItemsToApply,
   listSelectedItems,
 } from '../../domain/import/importSelection.js';
 import { findWorkplace } from '../../domain/workplaces/workplaceQueries.js';
@@ -51,17 +53,24 @@ export function ImportReviewScreen({ route }) {
   async function handleImport() {
     // The button can still be tapped while the screen animates out.
     if (isSavedRef.current) return;
+    const items = listItemsToApply(groups, selection);
+    if (items.length === 0) {
+      leaveToCalendar();
+      return;
+    }
     setFrozenSchedule(schedule);
+    // With nothing selected, `items` only has links, which change nothing that the user sees.
+    const hasSelection = selectedItems.length > 0;
     const options = { workplaceId, breakMin, onCallRate, createId };
-    const change = await updateSchedule((current) => applyImport(current, selectedItems, options), {
-      undoMessage: importStrings.imported(countChanges(selectedItems)),
+    const change = await updateSchedule((current) => applyImport(current, items, options), {
+      undoMessage: hasSelection ? importStrings.imported(countChanges(selectedItems)) : undefined,
     });
     if (!change) {
       setFrozenSchedule(null);
       return;
     }
     isSavedRef.current = true;
-    showShift({ ...findNearestShift(selectedItems, now), workplaceId });
+    if (hasSelection) showShift({ ...findNearestShift(selectedItems, now), workplaceId });
     leaveToCalendar();
   }
 
@@ -71,9 +80,8 @@ export function ImportReviewScreen({ route }) {
       footer={
         <ReviewFooter
           selectedItems={selectedItems}
-          isUpToDate={isUpToDate}
+          allowsEmptySelection={hasExistingShifts(groups)}
           onImport={handleImport}
-          onDone={leaveToCalendar}
         />
       }
     >

@@ -45,7 +45,7 @@ export function ImportScreen() {
       {status === 'refused' && (
         <EmptyState icon="file-alert-outline" {...importStrings.refusals[refusalCode]}>
           <Button label={importStrings.chooseAnotherFile} onPress={chooseFile} />
-          {fileName ? <Hint isCentered>{importStrings.notImported(fileName)}</Hint> : null}
+          <Hint isCentered>{importStrings.notImported(fileName)}</Hint>
         </EmptyState>
       )}
     </StackScreen>

@@ -11,6 +11,7 @@ import { listBadgeColors } from '../../../test/calendarQueries.js';
 import { importCalendar } from '../../../test/importHelpers.js';
 import { readStoredData, renderApp } from '../../../test/renderApp.js';
 import { fillField, pickValue, press, pressRapidly } from '../../../test/userActions.js';
+import { moveShift } from '../../domain/shifts/shiftEdits.js';
 import { MAX_FILE_BYTES } from '../../serialization/calendarImport/calendarLimits.js';
 
 const WORKPLACES = [buildWorkplace(), buildClinic()];
@@ -149,6 +150,23 @@ describe('importing again', () => {
     expect(screen.getAllByText('Already there')).toHaveLength(3);
   });
 
+  test('Done links a typed shift to its event', async () => {
+    const shifts = [buildShift({ date: '2027-01-18' })];
+    const services = await reviewText(buildCalendar(EVENTS[0]), { shifts });
+    await press('Done');
+    expect(await readShifts(services)).toMatchObject([{ importKey: '18' }]);
+  });
+
+  test('a shift that the user moved says where it is', async () => {
+    await reviewText(ROSTER, moveShift(SCHEDULE, SCHEDULE.shifts[0], '2027-01-20'));
+    expect(screen.getByText(/^You changed this to Wed, Jan 20/)).toBeOnTheScreen();
+  });
+
+  test('a retitled event shows its new type', async () => {
+    await reviewText(ROSTER.replace('ICU', 'On call'), SCHEDULE);
+    expect(screen.getByText('Now On-Call')).toBeOnTheScreen();
+  });
+
   test('a move and a selected removal are saved together', async () => {
     const services = await reviewText(
       buildCalendar(EVENTS[0], buildShiftEvent('22', '2027-01-23')),
@@ -163,6 +181,12 @@ describe('importing again', () => {
 });
 
 describe('the date range', () => {
+  test("it starts as the file's dates", async () => {
+    await chooseFile(buildFile(ROSTER));
+    expect(screen.getByLabelText('First day, Mon, Jan 18')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Last day, Fri, Jan 22')).toBeOnTheScreen();
+  });
+
   test('a file outside it can be included with one tap', async () => {
     await chooseFile(buildFile(buildCalendar(buildShiftEvent('old', '2026-06-01'))));
     expect(screen.getByText('This file covers Jun 1, 2026.')).toBeOnTheScreen();
@@ -200,6 +224,16 @@ describe('choosing a file', () => {
   ])('%s shows its state', async (_, file, expectedTitle) => {
     await chooseFile(file);
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('a file without a name is called a calendar file', async () => {
+    await chooseFile(buildFile(ROSTER, { name: null }));
+    expect(screen.getByLabelText(/^Change, Calendar file/)).toBeOnTheScreen();
+  });
+
+  test('the refusal of a file without a name reads as a sentence', async () => {
+    await chooseFile(buildFile('%PDF-1.7', { name: null }));
+    expect(screen.getByText('Nothing was imported from this file.')).toBeOnTheScreen();
   });
 
   test('another file starts with a fresh selection', async () => {

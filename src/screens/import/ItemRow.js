@@ -14,7 +14,13 @@ import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
 
-const STATUS_COLORS = { existing: 'positive', move: 'primary', cancel: 'error', remove: 'error' };
+const STATUS_COLORS = {
+  existing: 'positive',
+  move: 'primary',
+  retitle: 'primary',
+  cancel: 'error',
+  remove: 'error',
+};
 
 /** One item of the import plan: its date, its times, and what importing it would do. */
 export function ItemRow({ item, workplace, isSelected, onToggle }) {
@@ -71,15 +77,21 @@ export function InactiveMark({ isExisting }) {
 
 function getStatusColor({ action, warning }, isSelected) {
   if (action === 'remove' && !isSelected) return 'onSurfaceVariant';
+  if (warning === 'editedHere') return 'overtime';
   return STATUS_COLORS[action] ?? (warning ? 'overtime' : 'onSurfaceVariant');
 }
 
 function describeStatus(item, isSelected, formatters) {
-  const { action, candidate, shift, warning } = item;
+  const { action, candidate, shift, previousShift, warning } = item;
   if (action === 'unmapped') return '';
   if (action === 'existing') return importStrings.alreadyThere;
   if (action === 'remove') {
     return joinDetails(shift.customName, isSelected && importStrings.willRemove);
+  }
+  if (warning === 'editedHere') {
+    return action === 'move'
+      ? importStrings.movedHere(describePreviousTiming(item, formatters))
+      : importStrings.restoredHere;
   }
 
   const { isAllDay, partIndex, partCount } = candidate;
@@ -88,6 +100,7 @@ function describeStatus(item, isSelected, formatters) {
     action === 'add' && isCancelled(shift) && shiftStrings.statuses.cancelled,
     action === 'cancel' && importStrings.nowCancelled,
     action === 'move' && importStrings.movedFrom(describePreviousTiming(item, formatters)),
+    previousShift && previousShift.type !== shift.type && importStrings.nowType(shift.type),
     importStrings.warnings[warning],
   );
 }

@@ -6,7 +6,7 @@ import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
 import { importStrings } from '../../i18n/importStrings.js';
 
-export function ReviewFooter({ selectedItems, isUpToDate, onImport, onDone }) {
+export function ReviewFooter({ selectedItems, allowsEmptySelection, onImport }) {
   const [isSaving, setIsSaving] = useState(false);
   const handleImport = useSingleFlight(async () => {
     setIsSaving(true);
@@ -14,8 +14,13 @@ export function ReviewFooter({ selectedItems, isUpToDate, onImport, onDone }) {
     setIsSaving(false);
   });
 
-  if (isUpToDate) return <Button label={commonStrings.done} onPress={onDone} />;
-  if (selectedItems.length === 0) return <Button label={importStrings.nothingSelected} disabled />;
+  if (selectedItems.length === 0) {
+    return allowsEmptySelection ? (
+      <Button label={commonStrings.done} isBusy={isSaving} onPress={handleImport} />
+    ) : (
+      <Button label={importStrings.nothingSelected} disabled />
+    );
+  }
 
   const counts = countChanges(selectedItems);
   return (

@@ -5,6 +5,7 @@ import { LinkButton } from '../../components/LinkButton.js';
 import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
+import { needsOnCallRate } from '../../domain/import/importSelection.js';
 import { joinDetails } from '../../i18n/formatText.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
@@ -21,9 +22,7 @@ export function ReviewHeader({
 }) {
   const navigation = useNavigation();
   const { form } = useImportDraft();
-  const hasUnpaidOnCall =
-    onCallRate === null &&
-    selectedItems.some((item) => item.action === 'add' && item.shift.type === 'OnCall');
+  const hasUnpaidOnCall = onCallRate === null && selectedItems.some(needsOnCallRate);
   const breakText = breakMin > 0 ? shiftStrings.breakLength(breakMin) : importStrings.noBreak;
 
   /** The message also scrolls the field into view. The next edit or submission clears it. */

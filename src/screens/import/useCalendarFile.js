@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '../../contexts/ClockContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { getDefaultImportRange } from '../../domain/import/importDefaults.js';
+import { getDefaultImportRange, narrowImportRange } from '../../domain/import/importDefaults.js';
 import { useSingleFlight } from '../../hooks/useSingleFlight.js';
 import { MAX_FILE_BYTES } from '../../serialization/calendarImport/calendarLimits.js';
 import { parseCalendarEvents } from '../../serialization/calendarImport/parseCalendarEvents.js';
@@ -9,7 +9,7 @@ import { parseCalendarEvents } from '../../serialization/calendarImport/parseCal
 /**
  * Returns `{ state, chooseFile }`. `state.status` is "idle", "reading" (with `fileName`), "refused"
  * (also with `refusalCode`) or "ready" (with `file`, which is `{ name, text, range, calendar }`).
- * `state.fileId` differs for every pick.
+ * `state.fileId` differs for every pick. The name is null where Android does not provide one.
  */
 export function useCalendarFile() {
   const { pickFile, createId } = useServices();
@@ -44,5 +44,8 @@ async function readCalendarFile({ name, size, readText }, range) {
   const refusalCode = getRefusalCode(calendar);
   // A shorter range resolves "tooManyEvents", so the form shows that one beside its dates.
   if (refusalCode && refusalCode !== 'tooManyEvents') return createRefusal(refusalCode);
-  return { status: 'ready', file: { name, text, range, calendar } };
+  return {
+    status: 'ready',
+    file: { name, text, range: narrowImportRange(range, calendar), calendar },
+  };
 }
