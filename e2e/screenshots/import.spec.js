@@ -46,7 +46,7 @@ test('import with all-day, long and unreadable events', async ({ app, page }) =>
   await app.captureScreen('import-on-call-rate');
 });
 
-test('import with long titles and overlaps', async ({ app, page }) => {
+test('import with long titles and overlaps', async ({ app }) => {
   await app.open('typical');
   await openFile(
     app,

@@ -2,6 +2,7 @@ import { buildRotation, buildSchedule, buildShift } from '../../../test/builders
 import { buildCalendar, buildEvent, buildShiftEvent } from '../../../test/calendarFiles.js';
 import { IMPORT_RANGE, importCalendar, listOutcomes } from '../../../test/importHelpers.js';
 import { getEventUid } from '../export/eventUid.js';
+import { createDefaultRotation } from '../rotations/rotationDefaults.js';
 import { saveRotation } from '../rotations/saveRotation.js';
 import { listShifts } from '../shifts/listShifts.js';
 import { deleteShift, moveShift, restoreShift, saveShift } from '../shifts/shiftEdits.js';
@@ -129,6 +130,14 @@ describe('a linked rotation day', () => {
 
   test('is the same generated shift as before', () => {
     expect(listAllShifts(schedule)).toEqual(listAllShifts(ROTATION_SCHEDULE));
+  });
+
+  test('can belong to a newly created rotation', () => {
+    const fields = { id: 'new', workplaceId: 'hospital', anchor: '2027-01-20' };
+    const rotations = [createDefaultRotation(buildSchedule(), fields)];
+    expect(importCalendar({ ...buildSchedule(), rotations }, ROSTER).rotations).toMatchObject([
+      { importLinks: [{ date: '2027-01-20' }] },
+    ]);
   });
 
   test('follows an edit of its rotation', () => {
