@@ -100,6 +100,8 @@ module.exports = {
     './plugins/withoutPushCapabilities.js',
     ['expo-widgets', IOS_WIDGET_OPTIONS],
     ['react-native-android-widget', ANDROID_WIDGET_OPTIONS],
+    ['expo-localization', { supportsRTL: false }],
+    ['./plugins/withAccentColor.js', { light: '#1565C0', dark: '#90CAF9' }],
     './plugins/withDebugInternetPermission.js',
     './plugins/withLatestLaunchIntent.js',
     ['./plugins/withAsyncStorageSize.js', { megabytes: 64 }],

@@ -90,6 +90,12 @@ test('Android: debug builds can reach Metro', () => {
   }
 });
 
+test('Android: system dialogs have the accent colour of each theme', () => {
+  assertContains(`${ANDROID_MAIN}/res/values/styles.xml`, '"colorAccent">@color/colorAccent<');
+  assertContains(`${ANDROID_MAIN}/res/values/colors.xml`, '"colorAccent">#1565C0<');
+  assertContains(`${ANDROID_MAIN}/res/values-night/colors.xml`, '"colorAccent">#90CAF9<');
+});
+
 test('Android: cloud backup is off', () => {
   assertContains(ANDROID_MANIFEST, 'android:allowBackup="false"');
 });

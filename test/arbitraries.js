@@ -19,6 +19,7 @@ const kindArbitrary = fc.constantFrom('perHour', 'percent');
 
 const differentialArbitrary = fc
   .record({
+    id: fc.noBias(fc.uuid()),
     kind: kindArbitrary,
     amount: amountArbitrary,
     startTime: timeArbitrary,
@@ -26,7 +27,6 @@ const differentialArbitrary = fc
     weekdays: fc.option(fc.record({ startWeekday: fc.nat(6), endWeekday: fc.nat(6) })),
   })
   .map(({ weekdays, ...fields }) => ({
-    id: 'differential',
     name: 'Weekend',
     ...fields,
     ...weekdays,

@@ -19,14 +19,17 @@ const toDayNumber = (date) => Date.parse(date.slice(0, 10)) / MINUTE / DAY;
 const toWallMinute = (timestamp) => Date.parse(`${timestamp.slice(0, 19)}Z`) / MINUTE;
 const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 
+/** Where the two offsets differ, the device's time zone gives each minute's wall clock. */
 function listPaidWallMinutes({ start, end, breakMin }) {
   const duration = (Date.parse(end) - Date.parse(start)) / MINUTE;
-  const wallStart = toWallMinute(start);
-  const offsetChange = toWallMinute(end) - wallStart - duration;
-  const changeMinute = Math.floor((wallStart + duration) / DAY) * DAY + 120;
-  const minutes = Array.from({ length: duration }, (_, index) => wallStart + index);
+  const hasClockChange = toWallMinute(end) - toWallMinute(start) !== duration;
+  const minutes = Array.from({ length: duration }, (_, index) => {
+    if (!hasClockChange) return toWallMinute(start) + index;
+    const instant = new Date(Date.parse(start) + index * MINUTE);
+    return instant / MINUTE - instant.getTimezoneOffset();
+  });
   minutes.splice(Math.floor((duration - breakMin) / 2), breakMin);
-  return minutes.map((minute) => (minute >= changeMinute ? minute + offsetChange : minute));
+  return minutes;
 }
 
 function createWindowTest({ startWeekday = null, startTime, endWeekday = null, endTime }) {

@@ -10,7 +10,7 @@ import { flushUpdates } from './flushUpdates.js';
 import { openRepository } from './openRepository.js';
 
 /** A Tuesday, in the week of January 10–16 and the pay period of January 3–16. */
-export const DEFAULT_NOW = '2027-01-12T15:00:00-05:00';
+const DEFAULT_NOW = '2027-01-12T15:00:00-05:00';
 
 /** Returns a fake storage that holds `buildSchedule(collections)` for an onboarded user. */
 export function createSeededStorage({ settings, ...collections } = {}) {

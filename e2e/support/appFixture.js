@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 import { createSampleData } from '../../dev/samples/sampleData.js';
 import { encodeEntries } from '../../src/services/storage/repository.js';
+import { chooseFile } from './chooseFile.js';
 import { PHONE, PHONE_SIZE } from './phones.js';
 
 /** A Tuesday afternoon, in the pay period of January 3 to 16. */
@@ -43,14 +44,7 @@ function createAppDriver(page, testInfo) {
     },
 
     /** Presses the control `name`, and answers its file picker with a file of `text`. */
-    async chooseFile(name, { fileName = 'schedule.ics', text }) {
-      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press(name)]);
-      await fileChooser.setFiles({
-        name: fileName,
-        mimeType: 'text/plain',
-        buffer: Buffer.from(text),
-      });
-    },
+    chooseFile: (name, file) => chooseFile(page, () => press(name), file),
 
     async failStorageWrites() {
       await page.evaluate(() => {

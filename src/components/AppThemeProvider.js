@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -31,6 +32,7 @@ export function AppThemeProvider({ children }) {
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <PaperProvider theme={theme}>{children}</PaperProvider>
       <ToastHost />
     </ThemeProvider>

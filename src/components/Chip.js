@@ -38,7 +38,7 @@ export function Chip({ label, dotColor, icon, isSelected, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: 256, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: 216, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

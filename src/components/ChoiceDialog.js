@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACING } from '../constants/tokens.js';
 import { useDevicePreferences } from '../contexts/DevicePreferencesContext.js';
@@ -16,6 +16,8 @@ export function ChoiceDialog({
   onChoose,
 }) {
   const { isMotionReduced } = useDevicePreferences();
+  // A percentage would be of the dialog's own height on iOS, where Paper nests two views.
+  const maxHeight = useWindowDimensions().height * 0.8;
   const handleCancel = () => onChoose(null);
 
   return (
@@ -24,7 +26,7 @@ export function ChoiceDialog({
         visible
         theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
         onDismiss={handleCancel}
-        style={styles.dialog}
+        style={[styles.dialog, { maxHeight }]}
       >
         <ScrollView
           alwaysBounceVertical={false}
@@ -48,7 +50,7 @@ export function ChoiceDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: RADIUS.xl },
+  dialog: { borderRadius: RADIUS.xl },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
   choices: { gap: SPACING.sm, marginTop: SPACING.md },

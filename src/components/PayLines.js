@@ -1,6 +1,6 @@
 import { useFormatters } from '../hooks/useFormatters.js';
 import { formatHours } from '../i18n/formatNumbers.js';
-import { payStrings } from '../i18n/payStrings.js';
+import { getPayLineName } from '../i18n/payStrings.js';
 import { ValueRow } from './ValueRow.js';
 
 /** A row of hours × rate = amount for each of the `lines` of an earnings result. */
@@ -9,7 +9,7 @@ export function PayLines({ lines }) {
   return lines.map(({ kind, name, minutes, rate, amount }) => (
     <ValueRow
       key={`${kind}|${rate}|${name}`}
-      label={name ?? payStrings.lineNames[kind]}
+      label={getPayLineName({ kind, name })}
       detail={rate && `${formatHours(minutes)} × ${formatRate(rate)}`}
       value={formatCurrency(amount)}
     />

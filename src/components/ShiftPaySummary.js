@@ -61,6 +61,9 @@ export function ShiftPaySummary({
               <Hint>{shiftStrings.paidTime(shift.type, getPaidMinutes(shift))}</Hint>
             )}
           </View>
+          {!earnings.stipendPay.isZero() && (
+            <Hint>{payStrings.includesStipend(formatCurrency(earnings.stipendPay))}</Hint>
+          )}
           {footnote}
         </View>
       </Touchable>

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../constants/tokens.js';
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import { commonStrings } from '../i18n/commonStrings.js';
 import { IconButton } from './IconButton.js';
 import { HEADER_HEIGHT } from './TabScreen.js';
@@ -18,7 +18,7 @@ const EXIT_BUTTONS = {
  * `exitButton` is "back", "close" or null.
  */
 export function StackScreen({ title, exitButton = 'back', headerEnd, footer, children }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -32,9 +32,7 @@ export function StackScreen({ title, exitButton = 'back', headerEnd, footer, chi
     >
       <View style={styles.header}>
         <View style={styles.headerSide}>
-          {exitButton && (
-            <IconButton {...EXIT_BUTTONS[exitButton]} onPress={() => navigation.goBack()} />
-          )}
+          {exitButton && <IconButton {...EXIT_BUTTONS[exitButton]} onPress={closeScreen} />}
         </View>
         {title && (
           <Text

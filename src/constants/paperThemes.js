@@ -1,4 +1,6 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: importing either one
+// bundles and loads every Paper component.
+import { DefaultTheme } from 'react-native-paper';
 import { applyAlpha, DARK_COLORS, LIGHT_COLORS } from './colors.js';
 import { FONT_FAMILY } from './tokens.js';
 
@@ -14,11 +16,12 @@ function createFonts(baseFonts) {
 }
 
 /** Derives the remaining Material roles from `colors`; none comes from Paper's default palette. */
-function createPaperTheme(baseTheme, colors) {
+function createPaperTheme(colors, { dark }) {
   const { surface } = colors;
   return {
-    ...baseTheme,
-    fonts: createFonts(baseTheme.fonts),
+    ...DefaultTheme,
+    dark,
+    fonts: createFonts(DefaultTheme.fonts),
     colors: {
       ...colors,
       onBackground: colors.onSurface,
@@ -48,6 +51,6 @@ function createPaperTheme(baseTheme, colors) {
 }
 
 export const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: createPaperTheme(MD3DarkTheme, DARK_COLORS),
+  light: createPaperTheme(LIGHT_COLORS, { dark: false }),
+  dark: createPaperTheme(DARK_COLORS, { dark: true }),
 };

@@ -26,7 +26,8 @@ export function DataProvider({ children }) {
 
   useResumeEffect(() => dispatch({ type: 'appResumed' }));
 
-  const { schedule, settings, loadError, corruptionReports, dataBeforeRestore } = state;
+  const { schedule, settings, loadError, corruptionReports } = state;
+  const dataBeforeRestore = state.restoreHistory.at(-1);
   const isLoaded = schedule !== null;
   const loadStatus = useMemo(
     () => ({ isLoaded, loadError, corruptionReports, dataBeforeRestore }),

@@ -1,4 +1,4 @@
-import { showToast } from '../components/showToast.js';
+import { hideActionToast, showToast } from '../components/showToast.js';
 import { revertChange } from '../domain/revertChange.js';
 import { backupStrings } from '../i18n/backupStrings.js';
 import { commonStrings } from '../i18n/commonStrings.js';
@@ -24,6 +24,8 @@ export function createDataActions(repository, dispatch) {
     try {
       const change = await repository.updateData(transform);
       dispatch({ type: 'saveSucceeded', data: change.after });
+      // Undoing an earlier change on top of this one could duplicate or overwrite its records.
+      if (change.after.schedule !== change.before.schedule) hideActionToast();
       return change;
     } catch (error) {
       showSaveError(error);

@@ -3,7 +3,8 @@ export const INITIAL_DATA_STATE = {
   settings: null,
   loadError: null,
   corruptionReports: [],
-  dataBeforeRestore: null,
+  /** The data that each restore since launch replaced, oldest first. */
+  restoreHistory: [],
 };
 
 export function dataReducer(state, action) {
@@ -17,9 +18,13 @@ export function dataReducer(state, action) {
     case 'saveSucceeded':
       return { ...state, ...action.data };
     case 'restoreSucceeded':
-      return { ...state, corruptionReports: [], dataBeforeRestore: action.dataBeforeRestore };
+      return {
+        ...state,
+        corruptionReports: [],
+        restoreHistory: [...state.restoreHistory, action.dataBeforeRestore],
+      };
     case 'restoreUndone':
-      return { ...state, dataBeforeRestore: null };
+      return { ...state, restoreHistory: state.restoreHistory.slice(0, -1) };
     case 'corruptionDismissed':
       return { ...state, corruptionReports: [] };
     case 'appResumed':

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Decimal } from './money.js';
+import { isWithinBounds } from './money.js';
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2999;
@@ -8,7 +8,11 @@ const SUPPORTED_YEAR = /^(19|2\d)/;
 export const idSchema = z.string().min(1);
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR);
 export const timeSchema = z.iso.time({ precision: -1 });
-export const timestampSchema = z.iso.datetime({ offset: true }).regex(SUPPORTED_YEAR);
+/** Seconds are optional. */
+export const timestampSchema = z.union([
+  z.iso.datetime({ offset: true }).regex(SUPPORTED_YEAR),
+  z.iso.datetime({ offset: true, precision: -1 }).regex(SUPPORTED_YEAR),
+]);
 export const weekdaySchema = z.int().min(0).max(6);
 export const colorSchema = z.string().regex(/^#([0-9a-f]{3}){1,2}$/i);
 
@@ -17,7 +21,7 @@ export const amountSchema = z.string().regex(/^\d{1,12}(\.\d{1,12})?$/, { abort:
 
 export function createBoundedAmountSchema({ min, max }) {
   return amountSchema.refine(
-    (value) => new Decimal(value).gte(min) && new Decimal(value).lte(max),
+    (value) => isWithinBounds(value, { min, max }),
     `Expected a value from ${min} to ${max}`,
   );
 }

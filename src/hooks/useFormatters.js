@@ -12,6 +12,7 @@ import {
 import { formatCurrency, formatRate } from '../i18n/formatNumbers.js';
 import {
   formatCompactTime,
+  formatCompactTimeRange,
   formatShiftTimes,
   formatShortTime,
   formatTime,
@@ -32,6 +33,7 @@ export function useFormatters() {
       formatTime: (time) => formatTime(time, uses24HourClock),
       formatShortTime: (time) => formatShortTime(time, uses24HourClock),
       formatCompactTime: (time) => formatCompactTime(time, uses24HourClock),
+      formatCompactTimeRange: (times) => formatCompactTimeRange(times, uses24HourClock),
       formatTimeRange: (times) => formatTimeRange(times, uses24HourClock),
       formatShiftTimes: (shift) => formatShiftTimes(shift, uses24HourClock),
       describeShift: (shift, workplace) => describeShift(shift, workplace, uses24HourClock),

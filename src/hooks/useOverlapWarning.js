@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { showToast } from '../components/showToast.js';
+import { showSaveWarning } from '../components/showToast.js';
 import { findOverlappingShifts } from '../domain/shifts/shiftOverlaps.js';
 import { findWorkplace } from '../domain/workplaces/workplaceQueries.js';
 import { shiftStrings } from '../i18n/shiftStrings.js';
@@ -13,8 +13,7 @@ export function useOverlapWarning() {
     (schedule, shift) => {
       const [overlappingShift] = findOverlappingShifts(schedule, shift);
       if (!overlappingShift) return;
-      showToast({
-        tone: 'warning',
+      showSaveWarning({
         message: shiftStrings.overlapTitle,
         detail: describeShift(overlappingShift, findWorkplace(schedule, shift.workplaceId)),
       });

@@ -1,15 +1,15 @@
 import { formatCount } from './formatNumbers.js';
 
-/** "2 workplaces, 57 shifts, 1 rotation", or "" for an empty schedule. */
+/** "2 workplaces, 57 shifts", or "" for an empty schedule. */
 function describeSchedule({ workplaces, shifts, rotations, payStubs }) {
   return [
     [workplaces, 'workplace'],
     [shifts, 'shift'],
-    [rotations, 'rotation'],
+    [rotations, 'rotation with its own shifts', 'rotations with their own shifts'],
     [payStubs, 'pay stub'],
   ]
     .filter(([records]) => records.length > 0)
-    .map(([records, name]) => formatCount(records.length, name))
+    .map(([records, singular, plural]) => formatCount(records.length, singular, plural))
     .join(', ');
 }
 

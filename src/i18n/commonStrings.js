@@ -1,5 +1,4 @@
 export const commonStrings = {
-  appName: 'Twelves',
   tabs: {
     Calendar: 'Calendar',
     Rotations: 'Rotations',
@@ -20,7 +19,6 @@ export const commonStrings = {
   edit: 'Edit',
   loading: 'Loading',
   none: 'None',
-  remove: 'Remove',
   retry: 'Retry',
   undo: 'Undo',
   saveFailed: "Couldn't save — try again",

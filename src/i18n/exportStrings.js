@@ -98,6 +98,7 @@ export const exportFileStrings = {
     nightHours: 'Night hours',
     onCallHours: 'On-call hours',
     paidTimeOffHours: 'PTO hours',
+    stipend: (currency) => `Of which stipend (${currency})`,
     grossPay: (currency) => `Estimated gross (${currency})`,
     note: 'Note',
   },

@@ -24,6 +24,11 @@ export function formatCompactTime(time, uses24HourClock) {
   return formatShortTime(time, uses24HourClock).replace(' AM', 'a').replace(' PM', 'p');
 }
 
+/** "7p–7:30a" */
+export function formatCompactTimeRange({ startTime, endTime }, uses24HourClock) {
+  return [startTime, endTime].map((time) => formatCompactTime(time, uses24HourClock)).join('–');
+}
+
 /** "7:00 PM – 7:30 AM" */
 export function formatTimeRange({ startTime, endTime }, uses24HourClock) {
   return `${formatTime(startTime, uses24HourClock)} – ${formatTime(endTime, uses24HourClock)}`;

@@ -31,6 +31,11 @@ export const payStrings = {
   /** `holiday` is a yearly holiday's key, or a date. */
   holidayName: (holiday) => HOLIDAY_NAMES[holiday] ?? 'Holiday',
   estimatedGross: 'Estimated gross',
+  includesStipend: (amount) => `Includes ${amount} in stipend`,
   noPay: 'This shift earns nothing.',
   showCalculation: 'Shows how the pay adds up',
 };
+
+export function getPayLineName({ kind, name }) {
+  return name ?? payStrings.lineNames[kind];
+}

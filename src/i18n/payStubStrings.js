@@ -31,6 +31,7 @@ export const payStubStrings = {
   stubIsMore: (amount) => `Your stub is ${amount} more`,
   hourDifference: (label, stubHours, loggedHours) =>
     `${label}: ${stubHours} on the stub, ${loggedHours} logged`,
+  missingLineHint: (name) => `That is exactly your "${name}" line. Is it on the stub?`,
   enterHoursHint: 'Enter the hours on the stub to see where it differs.',
   hoursMatchHint: 'The hours you entered match, so check the rates and any bonus.',
 };

@@ -22,10 +22,10 @@ export const shiftEditorStrings = {
   endNotAfterStart: 'The end must be after the start',
   durationTooLong: 'A shift can be 24 hours at most',
   overlap: (title, times) => `Overlaps your ${title} shift, ${times}. You can still save.`,
-  worthGain: (amount, isSinglePaycheck) =>
+  payIncrease: (amount, isSinglePaycheck) =>
     `Adds ${amount} to ${isSinglePaycheck ? 'this paycheck' : 'your pay'}`,
-  worthLoss: (amount, isSinglePaycheck) =>
+  payDecrease: (amount, isSinglePaycheck) =>
     `Takes ${amount} off ${isSinglePaycheck ? 'this paycheck' : 'your pay'}`,
-  worthUnchanged: 'No change to your pay',
+  payUnchanged: 'No change to your pay',
   overtime: (hours) => `${hours} overtime`,
 };

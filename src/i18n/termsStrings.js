@@ -4,7 +4,7 @@ export const termsStrings = {
   pay: 'Pay',
   amount: 'Amount',
   paidAs: 'Paid as',
-  kinds: { perHour: 'Extra per hour', percent: 'Percent of base' },
+  kinds: { perHour: 'Per hour', percent: 'Percent of base' },
   percentSuffix: '% of base',
   extraPerHour: (rate) => `+${rate} an hour`,
   extraPercent: (amount) => `+${amount}%`,
@@ -156,6 +156,8 @@ export const payHistoryStrings = {
   },
   fromDateHint: 'A raise or a new contract. Earlier shifts keep their pay.',
   sinceLastChangeHint: (date) => `To correct the pay that starts on ${date}.`,
-  allShiftsHint: 'To correct a mistake. Past earnings change too.',
+  allShiftsHint:
+    "You've always had this pay, or you're fixing a mistake. Past earnings change too.",
+  replacesLaterPay: (date) => `What you changed also replaces what you had set from ${date}.`,
   effectiveDate: 'First day of the new pay',
 };

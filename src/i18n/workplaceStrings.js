@@ -21,6 +21,7 @@ export const workplaceStrings = {
   namePlaceholder: 'Hospital, unit or agency',
   baseRate: 'Base rate',
   hourlyRate: (rate) => `${rate} an hour`,
+  upcomingRate: (rate, date) => `${rate} from ${date}`,
   color: 'Color',
   colorNames: {
     amber: 'Amber',
@@ -46,6 +47,7 @@ export const workplaceStrings = {
   colorOfType: (typeName) => `Color for ${typeName}`,
   resetColors: 'Use the standard colors',
   delete: 'Delete workplace',
+  deleted: 'Workplace deleted',
   deleteTitle: (name) => `Delete ${name}?`,
   deleteMessage: (counts) =>
     [

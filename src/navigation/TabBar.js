@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FittedText } from '../components/FittedText.js';
 import { Icon } from '../components/Icon.js';
@@ -12,6 +12,9 @@ const TAB_ICONS = {
   Earnings: { active: 'wallet', inactive: 'wallet-outline' },
   Settings: { active: 'cog', inactive: 'cog-outline' },
 };
+
+// VoiceOver has no trait for "tab".
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 /** The Material 3 navigation bar. A screen hides it with the option `isTabBarHidden`. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -50,7 +53,7 @@ function Tab({ name, isActive, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       onPress={onPress}

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useDevicePreferences } from '../contexts/DevicePreferencesContext.js';
 
 /** Returns the `screenOptions` of every stack. Screens draw their own header with StackScreen. */
@@ -9,6 +10,8 @@ export function useStackOptions() {
       headerShown: false,
       headerMode: 'float',
       animation: isMotionReduced ? 'none' : undefined,
+      // Without this, turning off the animation also turns off swiping back.
+      gestureEnabled: Platform.OS === 'ios',
     }),
     [isMotionReduced],
   );

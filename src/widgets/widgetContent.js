@@ -7,7 +7,7 @@ import { WIDGET_SHIFT_COUNT } from '../domain/widget/widgetTimeline.js';
 import { commonStrings } from '../i18n/commonStrings.js';
 import { formatDate, formatRelativeDay } from '../i18n/formatDates.js';
 import { joinDetails, joinSpoken } from '../i18n/formatText.js';
-import { formatCompactTime, formatTime } from '../i18n/formatTimes.js';
+import { formatCompactTimeRange, formatTime } from '../i18n/formatTimes.js';
 import { describeShift, shiftStrings } from '../i18n/shiftStrings.js';
 import { widgetStrings } from '../i18n/widgetStrings.js';
 
@@ -34,9 +34,7 @@ function formatItem(item, now, { uses24HourClock, usesRelativeDays }) {
   const day = formatDay(item, now, usesRelativeDays);
   const workplaceName = item.workplaceName ?? commonStrings.lostWorkplace;
   const title = joinDetails(shiftStrings.typeNames[item.type], item.customName);
-  const timeRange = [timing.startTime, timing.endTime]
-    .map((time) => formatCompactTime(time, uses24HourClock))
-    .join('–');
+  const timeRange = formatCompactTimeRange(timing, uses24HourClock);
 
   return {
     url: createDayLink(timing.date),

@@ -16,7 +16,7 @@ export function Field({ name, hint, isFocused, children }) {
   const viewRef = useRef(null);
 
   useEffect(() => {
-    if (errorMessage) fieldScroller.reportInvalidField(viewRef.current, submitCount);
+    if (errorMessage) fieldScroller.reportInvalidField(viewRef.current, errorMessage, submitCount);
   }, [fieldScroller, errorMessage, submitCount]);
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export function Field({ name, hint, isFocused, children }) {
     <View ref={viewRef} collapsable={false} style={styles.field}>
       {children}
       {errorMessage && (
-        <Hint role="alert" aria-live="polite" color="error" style={styles.message}>
+        <Hint role="alert" color="error" style={styles.message}>
           {errorMessage}
         </Hint>
       )}

@@ -1,10 +1,11 @@
 import { Children } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/tokens.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 /** Puts fields side by side at equal widths, or stacks them under large text. */
 export function FieldRow({ children }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.bar;
+  const isStacked = useIsLargeText();
   return (
     <View style={[styles.container, !isStacked && styles.row]}>
       {Children.map(

@@ -41,7 +41,7 @@ function SubmitButton({ form, label, onSubmit }) {
 
   function handlePress() {
     Keyboard.dismiss();
-    // An earlier error or Undo offer does not apply to what is saved now.
+    // The error of an earlier attempt must not outlast a successful one.
     hideToast();
     submitForm();
   }

@@ -52,7 +52,7 @@ export function TextField({ name, label, hint, prefix, suffix, ...inputProps }) 
             ]}
             {...inputProps}
           />
-          {suffix && <Hint>{suffix}</Hint>}
+          {suffix && <Hint style={styles.suffix}>{suffix}</Hint>}
         </View>
       </FieldOutline>
     </Field>
@@ -63,11 +63,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: 48,
     minHeight: TEXT_STYLES.subtitle.lineHeight,
     padding: 0,
     fontFamily: FONT_FAMILY.semibold,
     fontSize: TEXT_STYLES.subtitle.fontSize,
   },
+  suffix: { flexShrink: 1 },
   regularWeight: { fontFamily: FONT_FAMILY.regular },
 });

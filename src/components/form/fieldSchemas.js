@@ -1,6 +1,7 @@
 // Schemas from typed text to stored values, with the messages that appear under the fields.
 import { z } from 'zod';
-import { Decimal, parseAmount } from '../../domain/money.js';
+import { Decimal, isWithinBounds } from '../../domain/money.js';
+import { parseAmount } from '../../domain/parseAmount.js';
 import { validationStrings } from '../../i18n/commonStrings.js';
 
 const MAX_AMOUNT = '9999999.9999';
@@ -49,7 +50,7 @@ function findAmountError(text, value) {
 }
 
 function findBoundsError(value, { min, max }) {
-  const isValid = value !== null && new Decimal(value).gte(min) && new Decimal(value).lte(max);
+  const isValid = value !== null && isWithinBounds(value, { min, max });
   return isValid ? null : validationStrings.amountOutOfRange(min, max);
 }
 

@@ -1,4 +1,5 @@
 import { createContext, useMemo, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { SPACING } from '../../constants/tokens.js';
 
 /** Holds the `fieldScroller` of the enclosing FormScreen. */
@@ -43,10 +44,11 @@ export function useFormScroll() {
         stateRef.current.focusedField = field;
         scrollToField(field);
       },
-      /** Fields report in tree order, so only the first report of each submission scrolls. */
-      reportInvalidField(field, submitCount) {
+      /** Fields report in tree order, so only the first report of each submission counts. */
+      reportInvalidField(field, message, submitCount) {
         if (submitCount === stateRef.current.handledSubmitCount) return;
         stateRef.current.handledSubmitCount = submitCount;
+        AccessibilityInfo.announceForAccessibility(message);
         scrollToField(field);
       },
     };

@@ -1,31 +1,23 @@
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSchedule } from '../../contexts/DataContext.js';
-import { getPayday } from '../../domain/pay/payPeriods.js';
 import { estimateTakeHomePay, findPayStub } from '../../domain/pay/payStubs.js';
+import { getStoredTerms } from '../../domain/pay/payTerms.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
-import { joinDetails } from '../../i18n/formatText.js';
 import { payStrings } from '../../i18n/payStrings.js';
 import { Hint } from '../Hint.js';
 import { PayLines } from '../PayLines.js';
 import { ValueRow } from '../ValueRow.js';
 import { PayStubLink } from './PayStubLink.js';
 
-/** "Jan 3–16 · payday Fri, Jan 22" */
-export function usePaycheckDates({ workplace, period }) {
-  const { formatDate, formatDateRange } = useFormatters();
-  if (workplace.archivedAt) {
-    return joinDetails(formatDateRange(period), earningsStrings.deletedWorkplace);
-  }
-  const payday = getPayday(workplace, period);
-  return joinDetails(formatDateRange(period), payday && earningsStrings.payday(formatDate(payday)));
-}
-
 /** The pay lines of `paycheck`, `{ workplace, period, earnings }`, with take-home and stub check. */
-export function PaycheckBreakdown({ paycheck, hasTotal }) {
-  const { earnings } = paycheck;
+export function PaycheckBreakdown({ paycheck, hasTotal, children }) {
+  const { workplace, period, earnings } = paycheck;
   const { formatCurrency } = useFormatters();
+  const usesRegularRate =
+    earnings.allOvertimeMinutes > 0 &&
+    getStoredTerms(workplace, period.startDate).otBasis === 'regularRate';
   const hasLines = earnings.lines.length > 0;
 
   return (
@@ -38,10 +30,12 @@ export function PaycheckBreakdown({ paycheck, hasTotal }) {
           value={formatCurrency(earnings.grossPay)}
         />
       )}
+      {usesRegularRate && <Hint variant="small">{earningsStrings.regularRateHint}</Hint>}
       {hasLines && <TakeHomeRow paycheck={paycheck} />}
       <View>
         <Divider />
         <PayStubLink paycheck={paycheck} />
+        {children}
       </View>
     </>
   );

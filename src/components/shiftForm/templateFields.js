@@ -7,7 +7,7 @@ import { formatAmountInput } from '../../i18n/formatNumbers.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
 import { allowUnit, createAmountField, createIntegerField } from '../form/fieldSchemas.js';
 
-export const breakMinutesField = allowUnit(
+const breakMinutesField = allowUnit(
   /m(in(ute)?s?)?$/i,
   createIntegerField({ min: 0, max: MINUTES_PER_DAY, emptyValue: 0 }),
 );

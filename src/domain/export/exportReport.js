@@ -3,25 +3,22 @@
 import { getEarlierDate, getLaterDate } from '../dates.js';
 import { summarizeShiftPays } from '../pay/calculateEarnings.js';
 import { listShiftPays } from '../pay/shiftPay.js';
-import { listShifts } from '../shifts/listShifts.js';
+import { listShifts, listShiftsByPayDate } from '../shifts/listShifts.js';
 import { countsAsHoursWorked, isCancelled } from '../shifts/shiftStatus.js';
 import { getLocalStartDate, getPaidMinutes, getPayDate } from '../shifts/shiftTiming.js';
 import { findWorkplace } from '../workplaces/workplaceQueries.js';
 
 /**
  * Returns `{ range, workplace, rows, totals }` for the shifts that the calendar shows in the
- * range. `workplace` is undefined without a `workplaceId`.
+ * range. With `isPayPeriod` they are the shifts that it pays instead, and `range` grows to show
+ * any that another time zone puts outside it. `workplace` is undefined without a `workplaceId`.
  */
-export function createExportReport(schedule, { startDate, endDate, workplaceId }) {
-  const range = { startDate, endDate };
-  const shifts = listShifts(schedule, { ...range, workplaceId });
+export function createExportReport(schedule, { startDate, endDate, workplaceId, isPayPeriod }) {
+  const query = { startDate, endDate, workplaceId };
+  const shifts = isPayPeriod ? listShiftsByPayDate(schedule, query) : listShifts(schedule, query);
   // A shift that was saved in another time zone can have a pay date outside the range.
-  const payDates = shifts.map(getPayDate);
-  const shiftPays = listShiftPays(schedule, {
-    startDate: payDates.reduce(getEarlierDate, startDate),
-    endDate: payDates.reduce(getLaterDate, endDate),
-    workplaceId,
-  });
+  const payRange = extendToDates(query, shifts.map(getPayDate));
+  const shiftPays = listShiftPays(schedule, { ...payRange, workplaceId });
   const itemsByShiftId = new Map(shiftPays.map(({ shift, items }) => [shift.id, items]));
 
   const rows = shifts.map((shift) => ({
@@ -30,8 +27,17 @@ export function createExportReport(schedule, { startDate, endDate, workplaceId }
     workplace: findWorkplace(schedule, shift.workplaceId),
     items: itemsByShiftId.get(shift.id) ?? [],
   }));
+  const dates = rows.map((row) => row.date);
+  const range = extendToDates({ startDate, endDate }, dates);
   const workplace = findWorkplace(schedule, workplaceId);
   return { range, workplace, rows, totals: summarizeRows(rows) };
+}
+
+function extendToDates({ startDate, endDate }, dates) {
+  return {
+    startDate: dates.reduce(getEarlierDate, startDate),
+    endDate: dates.reduce(getLaterDate, endDate),
+  };
 }
 
 /** Extends `summarizeShiftPays` with `cancelledCount`, and counts the time of rows without items. */

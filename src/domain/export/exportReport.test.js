@@ -3,6 +3,7 @@ import {
   buildClinic,
   buildJanuaryShifts,
   buildRotation,
+  buildSchedule,
   buildShift,
   buildWorkplace,
 } from '../../../test/builders.js';
@@ -72,3 +73,15 @@ test.each(['typical', 'crowded', 'large'])(
     expect(createExportReport(schedule, range).totals).toMatchObject(expectedTotals);
   },
 );
+
+test('a pay period includes a shift that it pays and that device time puts after its end', () => {
+  const shift = buildShift({
+    start: '2027-01-16T23:00:00-08:00',
+    end: '2027-01-17T07:00:00-08:00',
+  });
+  const period = { startDate: '2027-01-03', endDate: '2027-01-16', isPayPeriod: true };
+
+  const { range, totals } = createExportReport(buildSchedule({ shifts: [shift] }), period);
+
+  expect([range.endDate, totals.grossPay.toFixed(2)]).toEqual(['2027-01-17', '400.00']);
+});

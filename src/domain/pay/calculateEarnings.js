@@ -40,6 +40,7 @@ export function summarizeShiftPays(shiftPays) {
     overtimeMinutes,
     doubleTimeMinutes,
     holidayMinutes,
+    allOvertimeMinutes: overtimeMinutes + doubleTimeMinutes,
     workedMinutes: regularMinutes + overtimeMinutes + doubleTimeMinutes + holidayMinutes,
     nightMinutes: sumMinutes('night'),
     onCallMinutes: sumMinutes('onCall'),

@@ -143,6 +143,13 @@ test('the hour that repeats in autumn counts twice in a window', () => {
   ).toBe(120);
 });
 
+test('a 25-hour shift from midnight changes its clock on the first night', () => {
+  const shift = buildShift({ date: '2027-11-07', startTime: '00:00', endTime: '00:00' });
+  expect(
+    calculateYearEarnings({ nightStart: '01:00', nightEnd: '02:00' }, [shift]).nightMinutes,
+  ).toBe(120);
+});
+
 test('lines with repeating decimals add up to an exact half cent', () => {
   // 10 × (40.01 + 0.02 + 0.02) / 60 = 6.675, and no term has a finite expansion alone.
   const terms = {

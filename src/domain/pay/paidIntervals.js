@@ -17,7 +17,7 @@ export function listPaidIntervals(shift) {
   const end = toEpochMinute(shift.end) + startOffset;
   const breakStart = start + Math.floor((end - start - shift.breakMin) / 2);
   const breakEnd = breakStart + shift.breakMin;
-  const changeMinute = getPreviousMidnight(end) + OFFSET_CHANGE_MINUTE_OF_DAY;
+  const changeMinute = getOffsetChangeMinute(start, end);
 
   const intervals = [];
   function appendSegment(segmentStart, segmentEnd) {
@@ -28,6 +28,12 @@ export function listPaidIntervals(shift) {
   appendSegment(start, breakStart);
   appendSegment(breakEnd, end);
   return intervals;
+}
+
+/** The first 02:00 after `start`; for a shift within one day, that day's, even if it is earlier. */
+function getOffsetChangeMinute(start, end) {
+  const nextChangeDay = getPreviousMidnight(start - OFFSET_CHANGE_MINUTE_OF_DAY) + MINUTES_PER_DAY;
+  return Math.min(nextChangeDay, getPreviousMidnight(end)) + OFFSET_CHANGE_MINUTE_OF_DAY;
 }
 
 function getPreviousMidnight(minute) {

@@ -15,7 +15,7 @@ import { countsAsHoursWorked } from '../shifts/shiftStatus.js';
 import { getPaidMinutes } from '../shifts/shiftTiming.js';
 import { calculateEarnings, calculateShiftEarnings } from './calculateEarnings.js';
 import { getPayPeriod } from './payPeriods.js';
-import { calculateShiftWorth } from './shiftWorth.js';
+import { calculatePayDifference } from './payDifference.js';
 
 function calculateGrossPay(schedule, range = GENERATED_RANGE) {
   return calculateEarnings(schedule, range).grossPay;
@@ -109,7 +109,7 @@ test('the device time zone does not change the pay of stored shifts', () => {
   );
 });
 
-test("a shift's worth equals the change in total pay", () => {
+test('calculatePayDifference equals the change in total pay', () => {
   fc.assert(
     fc.property(scheduleArbitrary, shiftArbitrary, fc.boolean(), (schedule, fields, isEdit) => {
       const originalShift = isEdit ? schedule.shifts[0] : undefined;
@@ -118,7 +118,7 @@ test("a shift's worth equals the change in total pay", () => {
         calculateGrossPay(schedule),
       );
       expectSameAmount(
-        calculateShiftWorth(schedule, shift, originalShift).grossPay,
+        calculatePayDifference(schedule, shift, originalShift).grossPay,
         expectedChange,
       );
     }),

@@ -2,7 +2,9 @@ import { isSameRange } from '../dates.js';
 import { Decimal, roundToCents } from '../money.js';
 import { removeById, upsertById } from '../records.js';
 import { MINUTES_PER_HOUR } from '../times.js';
+import { findWorkplace } from '../workplaces/workplaceQueries.js';
 import { calculateEarnings } from './calculateEarnings.js';
+import { getPayPeriod } from './payPeriods.js';
 
 /** A pay line kind has `<kind>Hours` on a stub and `<kind>Minutes` in earnings. */
 export const STUB_HOUR_KINDS = [
@@ -55,8 +57,11 @@ export function comparePayStub(payStub, earnings) {
  * are left out of the ratio and added in full. Returns null when no stub gives a ratio.
  */
 export function estimateTakeHomePay(schedule, workplaceId, earnings) {
+  const workplace = findWorkplace(schedule, workplaceId);
   const [payStub] = schedule.payStubs
     .filter((candidate) => candidate.workplaceId === workplaceId && candidate.netPay !== null)
+    // A stub from before a change of pay period can no longer be opened or corrected.
+    .filter((candidate) => isSameRange(candidate, getPayPeriod(workplace, candidate.startDate)))
     .sort((first, second) => (first.endDate > second.endDate ? -1 : 1));
   if (!payStub) return null;
 

@@ -62,3 +62,9 @@ test('there is no take-home without a net', () => {
 test('a stub of zero gives no ratio', () => {
   expect(estimateSecondPeriod({}, [buildPayStub({ grossPay: '0', netPay: '0' })])).toBeNull();
 });
+
+test('a stub that matches no pay period gives no ratio', () => {
+  expect(
+    estimateSecondPeriod({ periodAnchor: '2027-01-10' }, [buildPayStub({ netPay: '450' })]),
+  ).toBeNull();
+});

@@ -3,6 +3,17 @@ import { memoizeByIdentity } from '../records.js';
 import { createHolidayLookup } from './holidays.js';
 import { createWindow } from './payWindows.js';
 
+/** Whether any workplace has a base rate or stipend, or any shift a rate or bonus of its own. */
+export function hasPayTerms({ workplaces, shifts }) {
+  const isPositive = (amount) => amount !== null && !new Decimal(amount).isZero();
+  return (
+    workplaces
+      .flatMap((workplace) => [workplace, ...workplace.previousTerms])
+      .some((terms) => isPositive(terms.baseRate) || isPositive(terms.weeklyStipend)) ||
+    shifts.some((shift) => isPositive(shift.onCallRate) || isPositive(shift.bonus))
+  );
+}
+
 /** Returns the stored record, an entry of `previousTerms` or the workplace, in force on `date`. */
 export function getStoredTerms(workplace, date) {
   return workplace.previousTerms.find((terms) => terms.effectiveEndDate >= date) ?? workplace;

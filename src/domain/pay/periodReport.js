@@ -35,13 +35,7 @@ export function createPeriodReport(schedule, { date, today, weekStart, workplace
   // A week can span two of a workplace's periods; the choice must not depend on the way there.
   const paycheckDate = isInRange(today, range) ? today : range.startDate;
   const paychecks = workplaces
-    .map((workplace) =>
-      createPaycheck(
-        schedule,
-        workplace,
-        isPayPeriod ? range : getPayPeriod(workplace, paycheckDate),
-      ),
-    )
+    .map((workplace) => createPaycheck(schedule, workplace, getPayPeriod(workplace, paycheckDate)))
     .filter(
       (paycheck) => paycheck.workplace.archivedAt === null || paycheck.earnings.shiftCount > 0,
     );

@@ -4,16 +4,23 @@ import { listOverrides, listStartedShifts } from './rotationQueries.js';
 
 /**
  * Removes a rotation with its exceptions and overrides. With `keepPastShifts`, its shifts that have
- * started by `now` stay as ordinary stored shifts. An override at another workplace always stays.
+ * started by `now` stay as ordinary stored shifts, and with `keepUpcomingOverrides` so do its later
+ * edited days. An override at another workplace always stays.
  */
-export function deleteRotation(schedule, rotationId, { keepPastShifts, now }) {
+export function deleteRotation(
+  schedule,
+  rotationId,
+  { keepPastShifts, keepUpcomingOverrides, now },
+) {
   const rotation = findById(schedule.rotations, rotationId);
   if (!rotation) return schedule;
 
   const keptShifts = [
     ...(keepPastShifts ? listStartedShifts(schedule, rotation, now) : []),
     ...listOverrides(schedule, rotation).filter(
-      (shift) => shift.workplaceId !== rotation.workplaceId,
+      (shift) =>
+        shift.workplaceId !== rotation.workplaceId ||
+        (keepUpcomingOverrides && !hasStarted(shift, now)),
     ),
   ];
 

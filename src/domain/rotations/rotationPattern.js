@@ -10,7 +10,7 @@ export function countOnRuns(pattern) {
 }
 
 /** Returns, for each day of one cycle, the index of its on-run, or null for a day off. */
-export const listOnRunIndexes = memoizeByIdentity((pattern) =>
+const listOnRunIndexes = memoizeByIdentity((pattern) =>
   pattern.flatMap((runLength, runIndex) =>
     Array(runLength).fill(runIndex % 2 === 0 ? runIndex / 2 : null),
   ),

@@ -1,3 +1,4 @@
+import { listTemplates } from '../rotations/rotationPattern.js';
 import { listActiveWorkplaces } from '../workplaces/workplaceQueries.js';
 import { getInitialTemplate, getTemplateOfShift } from './shiftTemplates.js';
 
@@ -13,8 +14,8 @@ export function getDefaultTemplate(schedule, workplaceId, type) {
 
   const rotationTemplate = schedule.rotations
     .filter((rotation) => rotation.workplaceId === workplaceId)
-    .flatMap((rotation) => [rotation.template, rotation.alternateTemplate])
-    .findLast((template) => template?.type === type);
+    .flatMap(listTemplates)
+    .findLast((template) => template.type === type);
   return rotationTemplate ?? getInitialTemplate(type);
 }
 

@@ -1,10 +1,17 @@
 // Each function takes a schedule and a stored or generated shift, and returns the next schedule.
-import { removeById, upsertById } from '../records.js';
-import { isGeneratedShift } from '../rotations/expandRotation.js';
+import isEqual from 'fast-deep-equal';
+import { findById, removeById, upsertById } from '../records.js';
+import { expandRotation, isGeneratedShift } from '../rotations/expandRotation.js';
 import { changeShiftDate } from './shiftTemplates.js';
 
-/** Adds or replaces `shift`. A generated shift becomes a stored override with the same id. */
+/**
+ * Adds or replaces `shift`. A generated shift becomes a stored override with the same id, and an
+ * override that equals its rotation's shift again is reset, so that it follows later rotation edits.
+ */
 export function saveShift(schedule, shift) {
+  if (isOverride(shift) && equalsOccurrence(schedule, shift)) {
+    return resetToRotation(schedule, { rotationId: shift.rotationId, date: shift.overrideOf });
+  }
   if (!isGeneratedShift(shift)) {
     return { ...schedule, shifts: upsertById(schedule.shifts, shift) };
   }
@@ -19,6 +26,13 @@ export function saveShift(schedule, shift) {
       replacementShiftId: shift.id,
     }),
   };
+}
+
+function equalsOccurrence(schedule, override) {
+  const date = override.overrideOf;
+  const rotation = findById(schedule.rotations, override.rotationId);
+  const [occurrence] = rotation ? expandRotation(rotation, { startDate: date, endDate: date }) : [];
+  return isEqual(occurrence, { ...override, overrideOf: null, occurrenceDate: date });
 }
 
 /** Removes `shift`. For a generated shift or an override, the rotation then skips that day. */

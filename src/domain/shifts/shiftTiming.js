@@ -36,6 +36,10 @@ export function getLocalStartDate(shift) {
   return toLocalDate(shift.start);
 }
 
+export function isInDeviceTimeZone(shift) {
+  return hasDeviceOffset(shift.start) && hasDeviceOffset(shift.end);
+}
+
 export function getLocalTiming(shift) {
   return {
     date: getLocalStartDate(shift),
@@ -84,9 +88,8 @@ export function updateTimestamps(shift, localTiming) {
   const isEndEdited =
     localTiming.endTime !== previous.endTime ||
     (isStartEdited && toLocalDate(edited.end) !== toLocalDate(shift.end));
-  const isFromDeviceZone = hasDeviceOffset(shift.start) && hasDeviceOffset(shift.end);
   const getEditedTimestamp = (field) =>
-    isFromDeviceZone ? edited[field] : convertToOffsetOf(edited[field], shift[field]);
+    isInDeviceTimeZone(shift) ? edited[field] : convertToOffsetOf(edited[field], shift[field]);
 
   return {
     start: isStartEdited ? getEditedTimestamp('start') : shift.start,

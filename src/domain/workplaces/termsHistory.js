@@ -1,21 +1,11 @@
-import isEqual from 'fast-deep-equal';
-import { addDays, toLocalDate } from '../dates.js';
+import { addDays, countDaysBetween, toLocalDate } from '../dates.js';
+import { Decimal } from '../money.js';
 import { getStoredTerms } from '../pay/payTerms.js';
 import { getRotationStartDate } from '../rotations/expandRotation.js';
 import { hasStarted } from '../shifts/shiftStatus.js';
-import { PAY_TERM_NAMES } from './workplaceSchema.js';
+import { copyTermEdits, haveDifferentTerms, pickTerms } from './termEdits.js';
 
-function pickFields(record, names) {
-  return Object.fromEntries(names.map((name) => [name, record[name]]));
-}
-
-function listChangedTermNames(firstTerms, secondTerms) {
-  return PAY_TERM_NAMES.filter((name) => !isEqual(firstTerms[name], secondTerms[name]));
-}
-
-export function haveDifferentTerms(firstTerms, secondTerms) {
-  return listChangedTermNames(firstTerms, secondTerms).length > 0;
-}
+const SETUP_DAY_COUNT = 45;
 
 /** Whether a change of terms could alter the pay of a shift that has started by `now`. */
 export function hasPastShifts(schedule, workplaceId, now) {
@@ -25,6 +15,18 @@ export function hasPastShifts(schedule, workplaceId, now) {
       (rotation) =>
         rotation.workplaceId === workplaceId && getRotationStartDate(rotation) <= toLocalDate(now),
     )
+  );
+}
+
+/**
+ * Whether an edit looks like finishing the set-up of a new workplace, not like a raise: the base
+ * rate is the same, there is no history, and the workplace is at most `SETUP_DAY_COUNT` days old.
+ */
+export function isInitialSetup(original, edited, today) {
+  return (
+    new Decimal(original.baseRate).equals(edited.baseRate) &&
+    edited.previousTerms.length === 0 &&
+    countDaysBetween(toLocalDate(original.createdAt), today) <= SETUP_DAY_COUNT
   );
 }
 
@@ -38,18 +40,19 @@ export function getTermsStartDate({ previousTerms }, termsIndex = previousTerms.
  * or to all dates when that is null. Every other term keeps its history.
  */
 export function applyTermsChange(original, edited, effectiveDate) {
-  const changedTerms = pickFields(edited, listChangedTermNames(original, edited));
   const isAffected = (entry) => effectiveDate === null || entry.effectiveEndDate >= effectiveDate;
   const entries = edited.previousTerms.filter((entry) => !isAffected(entry));
 
   if (effectiveDate !== null) {
     const effectiveEndDate = addDays(effectiveDate, -1);
     const unchanged = { ...original, previousTerms: edited.previousTerms };
-    const lastTerms = pickFields(getStoredTerms(unchanged, effectiveEndDate), PAY_TERM_NAMES);
+    const lastTerms = pickTerms(getStoredTerms(unchanged, effectiveEndDate));
     entries.push({ effectiveEndDate, ...lastTerms });
   }
   entries.push(
-    ...edited.previousTerms.filter(isAffected).map((entry) => ({ ...entry, ...changedTerms })),
+    ...edited.previousTerms
+      .filter(isAffected)
+      .map((entry) => copyTermEdits(entry, { before: original, after: edited })),
   );
 
   // An entry that equals its successor is redundant.
@@ -69,7 +72,7 @@ export function removePreviousTerms(workplace, termsIndex) {
 export function removeLatestTerms(workplace) {
   return {
     ...workplace,
-    ...pickFields(workplace.previousTerms.at(-1), PAY_TERM_NAMES),
+    ...pickTerms(workplace.previousTerms.at(-1)),
     previousTerms: workplace.previousTerms.slice(0, -1),
   };
 }

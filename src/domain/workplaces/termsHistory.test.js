@@ -8,7 +8,8 @@ import {
 import { buildWorkplace } from '../../../test/builders.js';
 import { listDates } from '../dates.js';
 import { getStoredTerms } from '../pay/payTerms.js';
-import { applyTermsChange, haveDifferentTerms } from './termsHistory.js';
+import { haveDifferentTerms } from './termEdits.js';
+import { applyTermsChange } from './termsHistory.js';
 
 function changeTerms(workplace, fields, effectiveDate) {
   return applyTermsChange(workplace, { ...workplace, ...fields }, effectiveDate);
@@ -51,4 +52,35 @@ test('a change to all shifts keeps the history of other terms', () => {
 
 test('a change to all shifts drops an entry that no longer differs', () => {
   expect(changeTerms(buildRaisedWorkplace(), { baseRate: '55' }, null).previousTerms).toEqual([]);
+});
+
+test('a corrected percentage reaches earlier terms as a percentage', () => {
+  const hourly = buildWorkplace({ nightDiff: '5' });
+  const percent = changeTerms(hourly, { nightDiffKind: 'percent', nightDiff: '15' }, '2027-03-01');
+  const corrected = changeTerms(percent, { nightDiff: '20' }, null);
+  expect(getStoredTerms(corrected, '2027-01-04')).toMatchObject({
+    nightDiffKind: 'percent',
+    nightDiff: '20',
+  });
+});
+
+test('a backdated premium leaves the history of another premium alone', () => {
+  const charge = { id: 'charge', name: 'Charge', hourlyRate: '2' };
+  const raisedCharge = { ...charge, hourlyRate: '3' };
+  const float = { id: 'float', name: 'Float', hourlyRate: '5' };
+  const raised = changeTerms(
+    buildWorkplace({ premiums: [charge] }),
+    { premiums: [raisedCharge] },
+    '2027-03-01',
+  );
+
+  const changed = changeTerms(raised, { premiums: [raisedCharge, float] }, '2027-01-01');
+
+  expect(getStoredTerms(changed, '2027-01-04').premiums).toEqual([charge, float]);
+});
+
+test('a backdated holiday does not backdate another holiday', () => {
+  const withEaster = changeTerms(buildWorkplace(), { holidays: ['easter'] }, '2027-03-01');
+  const changed = changeTerms(withEaster, { holidays: ['christmas', 'easter'] }, null);
+  expect(getStoredTerms(changed, '2027-01-04').holidays).toEqual(['christmas']);
 });

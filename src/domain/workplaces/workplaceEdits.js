@@ -32,7 +32,11 @@ export function saveWorkplace(schedule, workplace) {
 export function deleteWorkplace(schedule, workplaceId, { keepShifts, now }) {
   const next = listRotations(schedule, workplaceId).reduce(
     (current, rotation) =>
-      deleteRotation(current, rotation.id, { keepPastShifts: keepShifts, now }),
+      deleteRotation(current, rotation.id, {
+        keepPastShifts: keepShifts,
+        keepUpcomingOverrides: keepShifts,
+        now,
+      }),
     schedule,
   );
   if (keepShifts) {

@@ -1,19 +1,14 @@
 import { memo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FittedText } from '../../components/FittedText.js';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
 import { HEADER_HEIGHT } from '../../components/TabScreen.js';
-import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import {
-  FONT_FAMILY,
-  MAX_FONT_SCALE,
-  NARROW_SCREEN_WIDTH,
-  SPACING,
-} from '../../constants/tokens.js';
+import { FONT_FAMILY, SPACING } from '../../constants/tokens.js';
 import { useCalendarPosition, useSelectionActions } from '../../contexts/SelectionContext.js';
 import { getYear } from '../../domain/dates.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { calendarStrings } from '../../i18n/calendarStrings.js';
 import { formatMonthName, formatMonthYear, formatShortMonthName } from '../../i18n/formatDates.js';
 import { MonthPickerSheet } from './MonthPickerSheet.js';
@@ -23,7 +18,7 @@ export const MonthHeader = memo(function MonthHeader() {
   const { month } = useCalendarPosition();
   const { showMonth, showToday } = useSelectionActions();
   const stepMonth = useMonthStepper();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function handlePickMonth(pickedMonth) {
@@ -40,15 +35,10 @@ export const MonthHeader = memo(function MonthHeader() {
         style={styles.titleButton}
       >
         <FittedText variant="headline" style={styles.title}>
-          {isNarrow ? formatShortMonthName(month) : formatMonthName(month)}{' '}
-          <Text
-            variant="headline"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-            style={styles.year}
-          >
-            {getYear(month)}
-          </Text>
+          {isNarrow ? formatShortMonthName(month) : formatMonthName(month)}
+        </FittedText>
+        <FittedText variant="headline" color="onSurfaceVariant" style={styles.year}>
+          {getYear(month)}
         </FittedText>
         <Icon name="menu-down" />
       </Touchable>
@@ -83,5 +73,5 @@ const styles = StyleSheet.create({
   },
   titleButton: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: HEADER_HEIGHT },
   title: { flexShrink: 1 },
-  year: { fontFamily: FONT_FAMILY.regular },
+  year: { marginLeft: 6, fontFamily: FONT_FAMILY.regular },
 });

@@ -25,7 +25,7 @@ export function MonthPickerSheet({ value, onPick, onDismiss }) {
             label={calendarStrings.previousYear}
             onPress={() => setYear(year - 1)}
           />
-          <Text variant="title" aria-live="polite">
+          <Text variant="title" accessibilityLiveRegion="polite">
             {year}
           </Text>
           <IconButton

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,9 +21,15 @@ import { shiftStrings } from '../../i18n/shiftStrings.js';
 /** Replaces the footer and the tab bar during quick add. `quickAdd` comes from `useQuickAdd`. */
 export function QuickAddBar({ quickAdd }) {
   const { usualShifts, selectedShift, selectShift, canUndo, undoChange, stopQuickAdd } = quickAdd;
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useBackHandler(stopQuickAdd, useIsFocused());
+
+  function handleOtherTimes() {
+    stopQuickAdd();
+    navigation.navigate('ShiftEditor');
+  }
 
   return (
     <View
@@ -59,6 +65,12 @@ export function QuickAddBar({ quickAdd }) {
             onPress={() => selectShift(usualShift)}
           />
         ))}
+        <Button
+          variant="text"
+          icon="plus"
+          label={calendarStrings.otherTimes}
+          onPress={handleOtherTimes}
+        />
       </ScrollView>
     </View>
   );
@@ -66,9 +78,8 @@ export function QuickAddBar({ quickAdd }) {
 
 function UsualShiftTile({ usualShift: { template, workplaceId }, ...props }) {
   const workplace = findWorkplace(useSchedule(), workplaceId);
-  const { formatCompactTime, formatTimeRange } = useFormatters();
+  const { formatCompactTimeRange, formatTimeRange } = useFormatters();
   const typeName = shiftStrings.typeNames[template.type];
-  const times = `${formatCompactTime(template.startTime)}–${formatCompactTime(template.endTime)}`;
   const breakText = template.breakMin > 0 && shiftStrings.breakLength(template.breakMin);
 
   return (
@@ -83,7 +94,7 @@ function UsualShiftTile({ usualShift: { template, workplaceId }, ...props }) {
         <View style={styles.tileRow}>
           <FittedText variant="label">{typeName}</FittedText>
           <FittedText variant="small" color="onSurfaceVariant">
-            {times}
+            {formatCompactTimeRange(template)}
           </FittedText>
         </View>
         <View style={styles.tileRow}>

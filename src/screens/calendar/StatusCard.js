@@ -12,7 +12,11 @@ import {
 import { countDaysBetween, getMonthRange } from '../../domain/dates.js';
 import { listShifts } from '../../domain/shifts/listShifts.js';
 import { hasStarted } from '../../domain/shifts/shiftStatus.js';
-import { getLocalStartDate, getLocalTiming } from '../../domain/shifts/shiftTiming.js';
+import {
+  getLocalStartDate,
+  getLocalTiming,
+  isInDeviceTimeZone,
+} from '../../domain/shifts/shiftTiming.js';
 import { listUpcomingShifts } from '../../domain/shifts/upcomingShifts.js';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '../../domain/times.js';
 import { findWorkplace } from '../../domain/workplaces/workplaceQueries.js';
@@ -85,7 +89,9 @@ function NextShiftCard({ shift, workplace }) {
     ? calendarStrings.onShiftUntil(formatTime(timing.endTime))
     : `${formatRelativeDay(timing)}, ${formatTime(timing.startTime)}`;
   const countdown = formatCountdown(shift, now, today);
-  const workplaceName = getWorkplaceName(workplace);
+  const detail = isInDeviceTimeZone(shift)
+    ? getWorkplaceName(workplace)
+    : calendarStrings.otherTimeZone;
   const heading = isCurrent ? calendarStrings.currentShift : calendarStrings.nextShift;
 
   function handlePress() {
@@ -95,10 +101,10 @@ function NextShiftCard({ shift, workplace }) {
 
   return (
     <StatusCardLayout
-      aria-label={joinSpoken(heading, title, workplaceName, countdown)}
+      aria-label={joinSpoken(heading, title, detail, countdown)}
       leading={<ShiftIcon shift={shift} workplace={workplace} />}
       title={title}
-      detail={workplaceName}
+      detail={detail}
       detailSuffix={countdown}
       onPress={handlePress}
     />

@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { FittedText } from '../../components/FittedText.js';
 import { Text } from '../../components/Text.js';
-import { MAX_FONT_SCALE, NARROW_SCREEN_WIDTH, SPACING } from '../../constants/tokens.js';
+import { MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 
 /** Shows a wrapping `message`, or a `title` over a `detail` that is cut before `detailSuffix`. */
 export function StatusCardLayout({ leading, message, title, detail, detailSuffix, ...props }) {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card aria-label={joinSpoken(message, title, detail)} style={styles.card} {...props}>
       {!isNarrow && <View style={styles.leading}>{leading}</View>}
@@ -18,7 +19,7 @@ export function StatusCardLayout({ leading, message, title, detail, detailSuffix
           </Text>
         ) : (
           <>
-            <FittedText variant="label">{title}</FittedText>
+            <FittedText variant={isNarrow ? 'smallStrong' : 'label'}>{title}</FittedText>
             <View style={styles.detailRow}>
               <DetailText style={styles.detail}>{detail}</DetailText>
               {detailSuffix && (

@@ -8,6 +8,7 @@ import { useSchedule, useSettings } from '../../contexts/DataContext.js';
 import { useCalendarPosition, useWorkplaceFilter } from '../../contexts/SelectionContext.js';
 import { calculateCalendarTotals } from '../../domain/pay/calendarTotals.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { calendarStrings } from '../../i18n/calendarStrings.js';
 import { formatDateRange } from '../../i18n/formatDates.js';
 import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
@@ -15,6 +16,7 @@ import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
 /** The gross of the selected day's week and pay period. */
 export function TotalsBanner() {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const schedule = useSchedule();
   const { weekStart } = useSettings();
   const { selectedDate: date } = useCalendarPosition();
@@ -27,10 +29,11 @@ export function TotalsBanner() {
   // The header shows the year, so ranges are formatted relative to the selected date.
   const formatLabel = (name, range) => joinDetails(name, range && formatDateRange(range, date));
   const hasSeveralPeriods = period.range === null && schedule.workplaces.length > 1;
-  const periodName = hasSeveralPeriods ? calendarStrings.eachPayPeriod : calendarStrings.payPeriod;
+  const periodNames = isNarrow ? calendarStrings.shortPeriodNames : calendarStrings.periodNames;
+  const periodName = hasSeveralPeriods ? periodNames.several : periodNames.single;
 
   return (
-    <Banner style={styles.banner}>
+    <Banner style={[styles.banner, isNarrow && styles.narrowBanner]}>
       <Total label={formatLabel(calendarStrings.week, week.range)} amount={week.grossPay} />
       <View style={[styles.divider, { backgroundColor: colors.bannerDivider }]} />
       <Total label={formatLabel(periodName, period.range)} amount={period.grossPay} />
@@ -39,13 +42,14 @@ export function TotalsBanner() {
 }
 
 function Total({ label, amount }) {
+  const isNarrow = useIsNarrowScreen();
   const amountText = useFormatters().formatCurrency(amount);
   return (
     <View accessible aria-label={joinSpoken(label, amountText)} style={styles.total}>
-      <FittedText variant="small" color="onBannerVariant">
+      <FittedText variant={isNarrow ? 'micro' : 'small'} color="onBannerVariant">
         {label}
       </FittedText>
-      <FittedText variant="titleLarge" color="onBanner">
+      <FittedText variant={isNarrow ? 'subtitle' : 'titleLarge'} color="onBanner">
         {amountText}
       </FittedText>
     </View>
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
+  narrowBanner: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: 6 },
   divider: { width: 1, marginVertical: SPACING.xxs },
   total: { flexGrow: 1, flexShrink: 1, minWidth: '38%' },
 });

@@ -5,11 +5,8 @@ import { useWorkplaceFilter } from '../../contexts/SelectionContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { deleteShift } from '../../domain/shifts/shiftEdits.js';
 import { createShiftFromTemplate } from '../../domain/shifts/shiftTemplates.js';
-import {
-  findMatchingShift,
-  listUsualShifts,
-  toggleShift,
-} from '../../domain/shifts/usualShifts.js';
+import { findMatchingShift, toggleShift } from '../../domain/shifts/toggleShift.js';
+import { listUsualShifts } from '../../domain/shifts/usualShifts.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useOverlapWarning } from '../../hooks/useOverlapWarning.js';
 import { calendarStrings } from '../../i18n/calendarStrings.js';
@@ -32,6 +29,7 @@ export function useQuickAdd() {
 
   function startQuickAdd() {
     clearChanges();
+    setSelectedKey(null);
     setInitialSchedule(schedule);
   }
 

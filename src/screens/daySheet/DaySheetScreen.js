@@ -11,6 +11,7 @@ import { sumAmounts } from '../../domain/money.js';
 import { calculateShiftEarnings } from '../../domain/pay/calculateEarnings.js';
 import { listShifts } from '../../domain/shifts/listShifts.js';
 import { isCancelled } from '../../domain/shifts/shiftStatus.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { daySheetStrings } from '../../i18n/daySheetStrings.js';
@@ -18,13 +19,14 @@ import { joinDetails } from '../../i18n/formatText.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
 import { DayMarkers } from './DayMarkers.js';
 import { ShiftCard } from './ShiftCard.js';
-import { VacatedRotationDays } from './VacatedRotationDays.js';
+import { RemovedOccurrences } from './RemovedOccurrences.js';
 
 /** `route.params.date` is the day to show. */
-export function DaySheetScreen({ navigation, route }) {
+export function DaySheetScreen({ route }) {
   const { date } = route.params;
   const { selectWorkplace } = useSelectionActions();
   const { formatCurrency, formatLongDate } = useFormatters();
+  const closeSheet = useCloseScreen();
   const openEditor = useEditorNavigation();
   const { entries, hiddenCount } = useDayEntries(date);
 
@@ -40,7 +42,7 @@ export function DaySheetScreen({ navigation, route }) {
     <Sheet
       title={formatLongDate(date)}
       subtitle={entries.length > 0 ? summary : null}
-      onDismiss={() => navigation.goBack()}
+      onDismiss={closeSheet}
       footer={
         <Button
           icon="plus"
@@ -59,7 +61,7 @@ export function DaySheetScreen({ navigation, route }) {
           <Text color="onSurfaceVariant">{daySheetStrings.empty}</Text>
         </View>
       )}
-      <VacatedRotationDays date={date} />
+      <RemovedOccurrences date={date} />
       {hiddenCount > 0 && (
         <Button
           variant="text"

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildClinic,
   buildJanuaryShifts,
+  buildRotation,
   buildWorkplace,
   NIGHT_FIELDS,
 } from '../../../test/builders.js';
@@ -56,6 +57,19 @@ test('Undo works after a double tap on Delete', async () => {
   expect(await readStoredShifts(services)).toHaveLength(1);
 });
 
+test('Undo is withdrawn by the next change, which it could duplicate', async () => {
+  await openDaySheet();
+  await press('Delete', 'Close', 'Quick add', getDayLabel('January 13'));
+  expect(screen.queryByText('Shift deleted')).toBeNull();
+});
+
+test('restoring a cancelled rotation day gives it back to the rotation', async () => {
+  const services = await openDaySheet({ shifts: [], rotations: [buildRotation()] });
+  await press('Cancel shift', 'Restore');
+  expect(await readStoredShifts(services)).toEqual([]);
+  expect(screen.getByText('1 shift · $600.00')).toBeOnTheScreen();
+});
+
 test('Undo can be retried after a failed write', async () => {
   const services = await openDaySheet();
   await press('Delete');
@@ -102,4 +116,21 @@ test('a payday names the gross of the period that it pays', async () => {
   });
   await press(getDayLabel('January 22'));
   expect(screen.getByText('Payday at Riverside ICU: about $600.00 gross')).toBeOnTheScreen();
+});
+
+test('a shift entered before a flight can take its times to the new time zone', async () => {
+  const losAngelesTimes = { start: '2027-01-13T07:00:00-08:00', end: '2027-01-13T19:00:00-08:00' };
+  const services = await openDaySheet({ shifts: buildJanuaryShifts([13], losAngelesTimes) });
+  await press('Use those times here');
+  expect(await readStoredShifts(services)).toEqual(buildJanuaryShifts([13]));
+});
+
+test('a move onto another shift warns and can still be undone', async () => {
+  const services = await openDaySheet({ shifts: buildJanuaryShifts([13, 14]) });
+  await pickValue('Move', '2027-01-14');
+  expect(screen.getByText(/overlaps another shift/)).toBeOnTheScreen();
+
+  await press('Undo');
+
+  expect(await readStoredShifts(services)).toEqual(buildJanuaryShifts([13, 14]));
 });

@@ -14,14 +14,16 @@ import { findById } from '../../domain/records.js';
 import { isGeneratedShift } from '../../domain/rotations/expandRotation.js';
 import { isOverride } from '../../domain/shifts/shiftEdits.js';
 import { getShiftStatus } from '../../domain/shifts/shiftStatus.js';
-import { getPayDate } from '../../domain/shifts/shiftTiming.js';
+import { getPayDate, isInDeviceTimeZone } from '../../domain/shifts/shiftTiming.js';
 import { findWorkplace } from '../../domain/workplaces/workplaceQueries.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { daySheetStrings } from '../../i18n/daySheetStrings.js';
 import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
 import { getShiftTitle, getWorkplaceName, shiftStrings } from '../../i18n/shiftStrings.js';
-import { PromptRow, RotationResetRow } from './PromptRow.js';
+import { PromptRow } from './PromptRow.js';
+import { RotationResetRow } from './RotationResetRow.js';
 import { ShiftActionBar } from './ShiftActionBar.js';
+import { TimeZoneRow } from './TimeZoneRow.js';
 import { useShiftActions } from './useShiftActions.js';
 
 export function ShiftCard({ shift, earnings }) {
@@ -60,6 +62,7 @@ export function ShiftCard({ shift, earnings }) {
         }
       />
       {shift.note !== '' && <Hint style={styles.note}>{shift.note}</Hint>}
+      {!isInDeviceTimeZone(shift) && <TimeZoneRow shift={shift} />}
       {!workplace && (
         <PromptRow
           message={daySheetStrings.lostWorkplace}

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDataActions } from '../../contexts/DataContext.js';
 import { useSelectionActions } from '../../contexts/SelectionContext.js';
-import { findById } from '../../domain/records.js';
 import {
   cancelShift,
   deleteShift,
   moveShift,
   restoreShift,
 } from '../../domain/shifts/shiftEdits.js';
+import { changeShiftDate } from '../../domain/shifts/shiftTemplates.js';
 import { getLocalStartDate } from '../../domain/shifts/shiftTiming.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useEditorNavigation } from '../../hooks/useEditorNavigation.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useOverlapWarning } from '../../hooks/useOverlapWarning.js';
@@ -18,6 +19,7 @@ import { daySheetStrings } from '../../i18n/daySheetStrings.js';
 /** Returns the handlers for the buttons of a ShiftCard. `workplace` is undefined when lost. */
 export function useShiftActions(shift, workplace) {
   const navigation = useNavigation();
+  const closeSheet = useCloseScreen();
   const openEditor = useEditorNavigation();
   const { showShift } = useSelectionActions();
   const { formatDate } = useFormatters();
@@ -46,7 +48,7 @@ export function useShiftActions(shift, workplace) {
   async function handleRestore() {
     if (shift.type === 'Cancelled') return handleEdit();
     const change = await updateSchedule((schedule) => restoreShift(schedule, shift));
-    if (change) warnOfOverlap(change.after, findById(change.after.shifts, shift.id));
+    if (change) warnOfOverlap(change.after, { ...shift, status: 'scheduled' });
   }
 
   async function handleMove(date) {
@@ -56,10 +58,10 @@ export function useShiftActions(shift, workplace) {
     });
     if (!change) return;
 
-    const movedShift = findById(change.after.shifts, shift.id);
+    const movedShift = changeShiftDate(shift, date);
     showShift(movedShift);
     warnOfOverlap(change.after, movedShift);
-    if (navigation.isFocused()) navigation.goBack();
+    closeSheet();
   }
 
   return { handleEdit, handleDelete, handleCancel, handleRestore, handleMove };

@@ -7,6 +7,8 @@ import { TabScreen } from '../../components/TabScreen.js';
 import { WorkplaceFilter } from '../../components/WorkplaceFilter.js';
 import { SPACING } from '../../constants/tokens.js';
 import { useSchedule } from '../../contexts/DataContext.js';
+import { hasPayTerms } from '../../domain/pay/payTerms.js';
+import { listActiveWorkplaces } from '../../domain/workplaces/workplaceQueries.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
 import { PeriodView } from './PeriodView.js';
@@ -18,10 +20,11 @@ const VIEW_OPTIONS = Object.entries(earningsStrings.views).map(([value, label]) 
 }));
 
 export function EarningsScreen({ navigation }) {
-  const { workplaces } = useSchedule();
+  const schedule = useSchedule();
   const [view, setView] = useState('period');
 
-  if (workplaces.length === 0) {
+  if (!hasPayTerms(schedule)) {
+    const hasWorkplace = listActiveWorkplaces(schedule).length > 0;
     return (
       <TabScreen title={earningsStrings.title}>
         <EmptyState
@@ -31,8 +34,8 @@ export function EarningsScreen({ navigation }) {
         >
           <Button
             icon="plus"
-            label={commonStrings.addWorkplace}
-            onPress={() => navigation.navigate('WorkplaceEditor')}
+            label={hasWorkplace ? earningsStrings.addRate : commonStrings.addWorkplace}
+            onPress={() => navigation.navigate(hasWorkplace ? 'Workplaces' : 'WorkplaceEditor')}
           />
         </EmptyState>
       </TabScreen>

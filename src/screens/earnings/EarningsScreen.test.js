@@ -65,6 +65,17 @@ describe('when pay periods differ', () => {
   });
 });
 
+test('a deleted workplace keeps its own pay period', async () => {
+  await openEarnings(buildTwoJobs({ payPeriod: 'monthly', archivedAt: '2027-01-10T00:00:00Z' }));
+  expect(screen.getByText('Jan 3 – Feb 2 · Deleted workplace')).toBeOnTheScreen();
+});
+
+test('with no rate anywhere, the empty state leads to the workplaces', async () => {
+  await openEarnings({ workplaces: [buildWorkplace({ baseRate: '0' })] });
+  await press('Add your rate');
+  expect(screen.getByLabelText(/^Riverside ICU, \$0.00 an hour/)).toBeOnTheScreen();
+});
+
 test.each([
   [['Next pay period'], 'Jan 17–30, $480.00'],
   [['Previous pay period'], 'Dec 20 – Jan 2, $0.00'],

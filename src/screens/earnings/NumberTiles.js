@@ -3,6 +3,7 @@ import { Card } from '../../components/Card.js';
 import { FittedText } from '../../components/FittedText.js';
 import { Hint } from '../../components/Hint.js';
 import { SPACING } from '../../constants/tokens.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
 import { formatHours } from '../../i18n/formatNumbers.js';
 import { joinSpoken } from '../../i18n/formatText.js';
@@ -26,21 +27,30 @@ export function listPeriodTiles(earnings) {
 }
 
 export function listYearTiles(earnings) {
-  const overtimeMinutes = earnings.overtimeMinutes + earnings.doubleTimeMinutes;
   return [
     createHourTile(labels.worked, earnings.workedMinutes, 'primary'),
-    createHourTile(earningsStrings.yearOvertime, overtimeMinutes, 'overtime'),
+    createHourTile(earningsStrings.yearOvertime, earnings.allOvertimeMinutes, 'overtime'),
     createHourTile(labels.night, earnings.nightMinutes, 'night'),
   ];
 }
 
 /** A wrapping row of coloured figures. A tile is `{ label, value, color }`. */
 export function NumberTiles({ tiles }) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View style={styles.row}>
       {tiles.map(({ label, value, color }) => (
-        <Card key={label} accessible aria-label={joinSpoken(label, value)} style={styles.tile}>
-          <FittedText variant="titleLarge" color={color}>
+        <Card
+          key={label}
+          accessible
+          aria-label={joinSpoken(label, value)}
+          style={[
+            styles.tile,
+            isNarrow && styles.narrowTile,
+            tiles.length === 4 && styles.halfTile,
+          ]}
+        >
+          <FittedText variant={isNarrow ? 'subtitle' : 'titleLarge'} color={color}>
             {value}
           </FittedText>
           <Hint variant="small">{label}</Hint>
@@ -59,4 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
+  halfTile: { minWidth: '45%' },
+  narrowTile: { minWidth: '25%', paddingHorizontal: 10 },
 });

@@ -32,11 +32,15 @@ export function PeriodView() {
     [schedule, date, today, weekStart, workplaceId],
   );
   const unit = isPayPeriod ? 'period' : 'week';
-  const isSinglePaycheck = isPayPeriod && paychecks.length === 1;
+  // A deleted workplace keeps its own periods, even where the active ones share theirs.
+  const hasOwnPeriods =
+    !isPayPeriod || workplaceTotals.some(({ workplace }) => workplace.archivedAt);
+  const isSinglePaycheck = !hasOwnPeriods && paychecks.length === 1;
   const payday = isSinglePaycheck && getPayday(paychecks[0].workplace, range);
 
   return (
-    <ScrollContent>
+    // The key scrolls back to the total when the filter changes.
+    <ScrollContent key={workplaceId}>
       <RangeBanner
         unit={unit}
         title={joinDetails(!isPayPeriod && earningsStrings.week, formatDateRange(range))}
@@ -50,7 +54,7 @@ export function PeriodView() {
         onReset={isInRange(today, range) ? null : () => setSteppedDate(null)}
       />
       <NumberTiles tiles={listPeriodTiles(earnings)} />
-      {!isPayPeriod && <WorkplaceTotalsCard totals={workplaceTotals} />}
+      {hasOwnPeriods && <WorkplaceTotalsCard totals={workplaceTotals} />}
       {!isPayPeriod && paychecks.length > 1 && <Hint>{earningsStrings.ownPeriods}</Hint>}
       {paychecks.map((paycheck) => (
         <PaycheckCard

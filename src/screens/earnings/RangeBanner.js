@@ -11,6 +11,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 
+/** The longest amount that fits the narrowest phone at display size: "$1,234,567.89". */
+const MAX_DISPLAY_LENGTH = 13;
+
 /** `unit` is "period", "week" or "year". `onReset` is null while the current one is shown. */
 export function RangeBanner({ unit, title, amount, caption, onPrevious, onNext, onReset }) {
   const amountText = useFormatters().formatCurrency(amount);
@@ -38,7 +41,11 @@ export function RangeBanner({ unit, title, amount, caption, onPrevious, onNext, 
         />
       </View>
       <View accessible aria-live="polite" aria-label={joinSpoken(title, amountText, caption)}>
-        <FittedText variant="display" color="onBanner" isCentered>
+        <FittedText
+          variant={amountText.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'}
+          color="onBanner"
+          isCentered
+        >
           {amountText}
         </FittedText>
         <Text variant="caption" color="onBannerVariant" isCentered>

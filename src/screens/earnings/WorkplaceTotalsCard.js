@@ -3,6 +3,7 @@ import { ColorDot } from '../../components/ColorDot.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Text } from '../../components/Text.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { earningsStrings } from '../../i18n/earningsStrings.js';
 import { formatHours } from '../../i18n/formatNumbers.js';
 import { joinDetails, joinSpoken } from '../../i18n/formatText.js';
@@ -20,11 +21,11 @@ export function WorkplaceTotalsCard({ totals }) {
 }
 
 function WorkplaceTotalRow({ workplace, earnings }) {
+  const isLargeText = useIsLargeText();
   const amount = useFormatters().formatCurrency(earnings.grossPay);
-  const overtimeMinutes = earnings.overtimeMinutes + earnings.doubleTimeMinutes;
   const hours = joinDetails(
     formatHours(earnings.workedMinutes),
-    overtimeMinutes > 0 && earningsStrings.overtimeHours(overtimeMinutes),
+    earnings.allOvertimeMinutes > 0 && earningsStrings.overtimeHours(earnings.allOvertimeMinutes),
   );
 
   return (
@@ -32,11 +33,13 @@ function WorkplaceTotalRow({ workplace, earnings }) {
       aria-label={joinSpoken(workplace.name, hours, amount)}
       leading={<ColorDot color={workplace.color} />}
       title={workplace.name}
-      description={hours}
+      description={isLargeText ? joinDetails(amount, hours) : hours}
       trailing={
-        <Text variant="bodyStrong" isTabular>
-          {amount}
-        </Text>
+        !isLargeText && (
+          <Text variant="bodyStrong" isTabular>
+            {amount}
+          </Text>
+        )
       }
     />
   );

@@ -47,7 +47,7 @@ function PeriodStepper({ period }) {
         label={exportStrings.previousPeriod}
         onPress={() => setValue('periodDate', addDays(period.startDate, -1))}
       />
-      <Text variant="subtitle" aria-live="polite" isCentered style={styles.period}>
+      <Text variant="subtitle" accessibilityLiveRegion="polite" isCentered style={styles.period}>
         {formatDateRange(period)}
       </Text>
       <IconButton

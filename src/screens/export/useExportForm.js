@@ -31,8 +31,9 @@ export function useExportForm(initialFormat) {
   const { report, rangeError } = useMemo(() => {
     const selection = { workplaceId, rangeKind, periodDate, startDate, endDate };
     const { range, error } = resolveExportRange(schedule, selection, today);
+    const isPayPeriod = rangeKind === 'payPeriod';
     return {
-      report: range ? createExportReport(schedule, { ...range, workplaceId }) : null,
+      report: range ? createExportReport(schedule, { ...range, workplaceId, isPayPeriod }) : null,
       rangeError: error,
     };
   }, [schedule, today, workplaceId, rangeKind, periodDate, startDate, endDate]);

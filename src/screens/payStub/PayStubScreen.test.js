@@ -50,3 +50,8 @@ test('a saved stub can be removed', async () => {
   await press('Save pay stub', 'Matches your pay stub', 'Remove this pay stub');
   expect(screen.getByLabelText('Check against my pay stub')).toBeOnTheScreen();
 });
+
+test('a shortfall that equals one pay line names that line', async () => {
+  await enterPayStub({ 'Gross pay': '2000' });
+  expect(screen.getByText(/exactly your "Overtime" line/)).toBeOnTheScreen();
+});

@@ -1,10 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { CardList } from '../../components/CardList.js';
-import {
-  PaycheckBreakdown,
-  usePaycheckDates,
-} from '../../components/paycheck/PaycheckBreakdown.js';
+import { PaycheckBreakdown } from '../../components/paycheck/PaycheckBreakdown.js';
 import { ShiftPaySummary } from '../../components/ShiftPaySummary.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { SPACING } from '../../constants/tokens.js';
@@ -12,6 +9,7 @@ import { summarizeShiftPays } from '../../domain/pay/calculateEarnings.js';
 import { getLocalStartDate } from '../../domain/shifts/shiftTiming.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { usePaycheck } from '../../hooks/usePaycheck.js';
+import { usePaycheckDates } from '../../hooks/usePaycheckDates.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 
 /** A pay period's lines and shifts. `route.params` is `{ workplaceId, startDate, endDate }`. */

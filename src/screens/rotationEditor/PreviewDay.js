@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { getTextColorOn } from '../../constants/colors.js';
 import { getShiftColor } from '../../constants/shiftColors.js';
 import { SHIFT_ICONS } from '../../constants/shiftIcons.js';
-import { MAX_FONT_SCALE, NARROW_SCREEN_WIDTH, RADIUS, SPACING } from '../../constants/tokens.js';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { getDayOfMonth } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { formatShortMonthName } from '../../i18n/formatDates.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 import { rotationStrings } from '../../i18n/rotationStrings.js';
@@ -17,7 +18,7 @@ import { shiftStrings } from '../../i18n/shiftStrings.js';
 export function PreviewDay({ date, dayNumber, shift, hasOverlap, workplace }) {
   const { colors } = useTheme();
   const { formatLongDate } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const backgroundColor = shift ? getShiftColor(shift, workplace) : colors.surfaceVariant;
   const color = shift ? getTextColorOn(backgroundColor) : colors.onSurfaceVariant;
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE.grid, style: { color } };

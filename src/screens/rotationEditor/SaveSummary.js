@@ -30,6 +30,11 @@ export function SaveSummary({ draft, preservedRotation, isRewrite }) {
 
 function SummaryText(props) {
   return (
-    <Hint isCentered aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE.bar} {...props} />
+    <Hint
+      isCentered
+      accessibilityLiveRegion="polite"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+      {...props}
+    />
   );
 }

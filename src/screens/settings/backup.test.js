@@ -75,7 +75,7 @@ describe('in Settings', () => {
     await pickBackup(services, BACKUP_TEXT);
     expect(
       screen.getByText(
-        /holds 2 workplaces, 4 shifts, 1 rotation, 1 pay stub.*on this phone: 1 workplace, 2 shifts/,
+        /holds 2 workplaces, 4 shifts, 1 rotation.*, 1 pay stub.*on this phone: 1 workplace, 2 shifts/,
       ),
     ).toBeOnTheScreen();
   });
@@ -87,6 +87,16 @@ describe('in Settings', () => {
   ])('%p leaves the data as it was', async (labels) => {
     await pickBackup(services, BACKUP_TEXT);
     await press(...labels);
+    expect(await readStoredData(services)).toEqual(initialData);
+  });
+
+  test('two restores can both be undone', async () => {
+    await pickBackup(services, BACKUP_TEXT);
+    await press('Restore');
+    await pickBackup(services, BACKUP_TEXT);
+
+    await press('Restore', 'Undo', /^Undo restore/, 'Undo restore');
+
     expect(await readStoredData(services)).toEqual(initialData);
   });
 

@@ -17,7 +17,7 @@ import { useOverlapWarning } from '../../hooks/useOverlapWarning.js';
 import { shiftEditorStrings } from '../../i18n/shiftEditorStrings.js';
 import { DetailsCard } from './DetailsCard.js';
 import { createShiftFormSchema, toShiftFields } from './shiftForm.js';
-import { ShiftWorth } from './ShiftWorth.js';
+import { PayDifference } from './PayDifference.js';
 import { TimingCard } from './TimingCard.js';
 import { useDraftShift } from './useDraftShift.js';
 import { useInitialShift } from './useInitialShift.js';
@@ -67,7 +67,9 @@ export function ShiftEditorScreen({ navigation, route }) {
       form={form}
       title={isNew ? shiftEditorStrings.newTitle : shiftEditorStrings.editTitle}
       summary={
-        draftShift && <ShiftWorth shift={draftShift} originalShift={isNew ? null : initialShift} />
+        draftShift && (
+          <PayDifference shift={draftShift} originalShift={isNew ? null : initialShift} />
+        )
       }
       submitLabel={shiftEditorStrings.save}
       onSubmit={handleSubmit}

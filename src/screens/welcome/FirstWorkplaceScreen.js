@@ -17,14 +17,14 @@ export function FirstWorkplaceScreen({ navigation, route }) {
   const { nextRoute } = route.params;
   const { currency } = useSettings();
   const { updateSchedule } = useDataActions();
-  const createWorkplace = useWorkplaceFactory();
+  const createNewWorkplace = useWorkplaceFactory();
   const { form, leaveForm } = useSchemaForm(
     createBasicFieldsSchema(currency),
     getEmptyBasicFields(useSchedule()),
   );
 
   async function handleSubmit(fields) {
-    const workplace = createWorkplace(fields);
+    const workplace = createNewWorkplace(fields);
     if (await updateSchedule((schedule) => saveWorkplace(schedule, workplace))) {
       leaveForm(() => navigation.replace(nextRoute.name, nextRoute.params));
     }

@@ -4,18 +4,23 @@ import { Icon } from '../../components/Icon.js';
 import { ShiftIcon } from '../../components/ShiftIcon.js';
 import { Text } from '../../components/Text.js';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { welcomeStrings } from '../../i18n/welcomeStrings.js';
 
 const ILLUSTRATED_TYPES = ['Day', 'Night', 'PaidTimeOff'];
 
 export function WelcomeHeader() {
+  // The smallest phones need the room for the form.
+  const isNarrow = useIsNarrowScreen();
   return (
     <Banner style={styles.banner}>
-      <View style={[styles.row, styles.illustration]}>
-        {ILLUSTRATED_TYPES.map((type) => (
-          <ShiftIcon key={type} shift={{ type }} />
-        ))}
-      </View>
+      {!isNarrow && (
+        <View style={[styles.row, styles.illustration]}>
+          {ILLUSTRATED_TYPES.map((type) => (
+            <ShiftIcon key={type} shift={{ type }} />
+          ))}
+        </View>
+      )}
       <Text
         variant="headline"
         color="onBanner"

@@ -20,7 +20,7 @@ import { WelcomeHeader } from './WelcomeHeader.js';
 export function WelcomeScreen() {
   const { currency } = useSettings();
   const { updateData, updateSettings } = useDataActions();
-  const createWorkplace = useWorkplaceFactory();
+  const createNewWorkplace = useWorkplaceFactory();
   const restoreBackup = useRestoreBackup();
   const form = useForm({
     resolver: zodResolver(createBasicFieldsSchema(currency)),
@@ -28,7 +28,7 @@ export function WelcomeScreen() {
   });
 
   function handleSubmit(fields) {
-    const workplace = createWorkplace(fields);
+    const workplace = createNewWorkplace(fields);
     return updateData(({ schedule, settings }) => ({
       schedule: saveWorkplace(schedule, workplace),
       settings: { ...settings, onboarded: true },

@@ -24,7 +24,10 @@ export function DeleteWorkplaceButton() {
     if (!choice) return;
 
     const options = { keepShifts: choice === 'keepShifts', now: clock.getNow() };
-    if (await updateSchedule((current) => deleteWorkplace(current, draft.id, options))) leaveForm();
+    const change = await updateSchedule((current) => deleteWorkplace(current, draft.id, options), {
+      undoMessage: workplaceStrings.deleted,
+    });
+    if (change) leaveForm();
   }
 
   return <DeleteButton label={workplaceStrings.delete} onPress={handleDelete} />;

@@ -24,7 +24,7 @@ export function WorkplaceDraftProvider({ workplaceId, children }) {
   const schedule = useSchedule();
   const { currency } = useSettings();
   const { updateSchedule } = useDataActions();
-  const createWorkplace = useWorkplaceFactory();
+  const createNewWorkplace = useWorkplaceFactory();
   const isNew = workplaceId === undefined;
 
   const [initialFields] = useState(() =>
@@ -32,7 +32,7 @@ export function WorkplaceDraftProvider({ workplaceId, children }) {
   );
   const [initialDraft] = useState(() =>
     isNew
-      ? createWorkplace({ ...initialFields, baseRate: '0' })
+      ? createNewWorkplace({ ...initialFields, baseRate: '0' })
       : findWorkplace(schedule, workplaceId),
   );
   const [baseline, setBaseline] = useState(initialDraft);

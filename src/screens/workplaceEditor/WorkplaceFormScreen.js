@@ -7,11 +7,8 @@ import { useSchedule } from '../../contexts/DataContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { getPayPeriod } from '../../domain/pay/payPeriods.js';
 import { DEFAULT_TYPE_COLORS, SHIFT_TYPES } from '../../domain/shifts/shiftTypes.js';
-import {
-  getTermsStartDate,
-  hasPastShifts,
-  haveDifferentTerms,
-} from '../../domain/workplaces/termsHistory.js';
+import { haveDifferentTerms } from '../../domain/workplaces/termEdits.js';
+import { getTermsStartDate, hasPastShifts } from '../../domain/workplaces/termsHistory.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { joinDetails } from '../../i18n/formatText.js';
 import { payHistoryStrings, payPeriodStrings } from '../../i18n/termsStrings.js';
@@ -49,7 +46,6 @@ export function WorkplaceFormScreen({ navigation }) {
           lastChangeDate && payHistoryStrings.latestTermsHint(formatShortDate(lastChangeDate))
         }
       />
-      <TermsCards />
       <Card isList>
         <ListRow
           icon="calendar-range-outline"
@@ -60,6 +56,9 @@ export function WorkplaceFormScreen({ navigation }) {
           )}
           onPress={() => navigation.navigate('PayPeriod')}
         />
+      </Card>
+      <TermsCards />
+      <Card isList>
         {lastChangeDate && (
           <ListRow
             icon="history"

@@ -9,6 +9,7 @@ import { StackScreen } from '../../components/StackScreen.js';
 import { useToday } from '../../contexts/ClockContext.js';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { getStoredTerms } from '../../domain/pay/payTerms.js';
+import { getTermsStartDate } from '../../domain/workplaces/termsHistory.js';
 import { listActiveWorkplaces } from '../../domain/workplaces/workplaceQueries.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
@@ -55,8 +56,14 @@ export function WorkplacesScreen({ navigation }) {
 }
 
 function WorkplaceCard({ workplace, onPress }) {
-  const { formatRate } = useFormatters();
+  const { formatRate, formatShortDate } = useFormatters();
   const { baseRate } = getStoredTerms(workplace, useToday());
+  const upcomingRate =
+    workplace.baseRate !== baseRate &&
+    workplaceStrings.upcomingRate(
+      formatRate(workplace.baseRate),
+      formatShortDate(getTermsStartDate(workplace)),
+    );
   return (
     <Card isList>
       <ListRow
@@ -64,6 +71,7 @@ function WorkplaceCard({ workplace, onPress }) {
         title={workplace.name}
         description={joinDetails(
           workplaceStrings.hourlyRate(formatRate(baseRate)),
+          upcomingRate,
           payPeriodStrings.types[workplace.payPeriod],
         )}
         onPress={onPress}

@@ -44,13 +44,16 @@ const HOUR_COLUMNS = {
 /** Returns the export report as CSV text: a header, a record for each shift, and the total. */
 export function createCsvText({ rows, totals }, { now, currency, includesPay, includesNotes }) {
   const payHeader = headers.grossPay(currency);
+  const stipendHeader = headers.stipend(currency);
   const fields = [...Object.keys(SHIFT_COLUMNS), ...Object.keys(HOUR_COLUMNS)];
   if (includesPay) fields.push(payHeader);
+  if (includesPay && !totals.stipendPay.isZero()) fields.push(stipendHeader);
   if (includesNotes) fields.push(headers.note);
 
   const createNumberCells = (summary) => ({
     ...mapValues(HOUR_COLUMNS, (fieldName) => toHours(summary[fieldName])),
     [payHeader]: roundToCents(summary.grossPay).toFixed(2),
+    [stipendHeader]: roundToCents(summary.stipendPay).toFixed(2),
   });
   const shiftRecords = rows.map((row) => ({
     ...mapValues(SHIFT_COLUMNS, (getValue) => getValue(row, now)),

@@ -67,3 +67,15 @@ test.each(['a;=1+1', 'a\t=1+1'])('quotes %j, which has another delimiter', (cust
   const report = buildReport({ shifts: [buildShift({ customName })] });
   expect(createCsvText(report, buildExportOptions())).toContain(`,"${customName}",`);
 });
+
+test('separates a stipend from wages', () => {
+  const records = exportRecords({
+    workplaces: [buildWorkplace({ weeklyStipend: '1200' })],
+    shifts: buildJanuaryShifts([4, 5]),
+  });
+  expect(records.map((record) => record['Of which stipend ($)'])).toEqual([
+    '1200.00',
+    '0.00',
+    '1200.00',
+  ]);
+});

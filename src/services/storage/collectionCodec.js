@@ -3,10 +3,10 @@ import { COLLECTIONS } from '../../domain/scheduleSchema.js';
 import { settingsSchema } from '../../domain/settingsSchema.js';
 import { StorageLimitError, UnsupportedVersionError } from './storageErrors.js';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 /** Android reads a value through a 2 MiB cursor window; a larger one is written but unreadable. */
-export const MAX_VALUE_BYTES = 2_000_000;
+const MAX_VALUE_BYTES = 2_000_000;
 
 /** Maps each validated record to its stored form, so that a save validates only new records. */
 const storedForms = new WeakMap();
@@ -67,15 +67,15 @@ export function decodeCollection(name, text) {
   return { value: [...recordsByKey.values()], isCorrupt: lostRecordCount > 0, lostRecordCount };
 }
 
-/** Returns the same shape as `decodeCollection`, with `defaultSettings` if absent or corrupt. */
+/** Returns the same shape as `decodeCollection`. An absent or invalid field takes its default. */
 export function decodeSettings(text, defaultSettings) {
-  const data = text === null ? defaultSettings : decodeEnvelope('settings', text);
-  const { success, data: settings } = settingsSchema.safeParse(data);
-  return {
-    value: success ? settings : defaultSettings,
-    isCorrupt: !success,
-    lostRecordCount: null,
-  };
+  const data = text === null ? {} : decodeEnvelope('settings', text);
+  const entries = Object.entries(settingsSchema.shape).map(([name, fieldSchema]) => [
+    name,
+    fieldSchema.safeParse(data?.[name] ?? defaultSettings[name]).data ?? defaultSettings[name],
+  ]);
+  const isCorrupt = !settingsSchema.safeParse(data).success;
+  return { value: Object.fromEntries(entries), isCorrupt, lostRecordCount: null };
 }
 
 /** Returns the envelope's data, or undefined when `text` is not an envelope. */

@@ -26,6 +26,12 @@ test('valid records stay when another in their collection is invalid', async () 
   expect(corruptionReports).toEqual([{ collectionName: 'shifts', lostRecordCount: 1 }]);
 });
 
+test('valid settings stay when another is invalid', async () => {
+  const text = JSON.stringify({ version: 1, data: { theme: 'invalid', currency: '€' } });
+  const { data } = await openRepository(createDamagedStorage({ 'twelves.settings': text }));
+  expect(data.settings).toMatchObject({ theme: 'system', currency: '€' });
+});
+
 test('corruption is reported at one launch only', async () => {
   const storage = createDamagedStorage({ 'twelves.shifts': 'corrupt' });
   await openRepository(storage);
@@ -85,7 +91,8 @@ describe('a mutated stored value', () => {
     await fc.assert(
       fc.asyncProperty(mutationArbitrary, async (mutation) => {
         const result = await loadUnlessNewer(createDamagedStorage(mutation));
-        if (result) expect(() => deriveScreenData(result.data)).not.toThrow();
+        fc.pre(result !== null);
+        expect(() => deriveScreenData(result.data)).not.toThrow();
       }),
       { numRuns: 500 },
     );

@@ -11,8 +11,8 @@ import { buildRotation, buildSchedule } from '../../../test/builders.js';
 import { createFaultyStorage } from '../../../test/faultyStorage.js';
 import formatOneBackup from '../../../test/fixtures/backup-format-1.json';
 import { DEFAULT_SETTINGS, openRepository } from '../../../test/openRepository.js';
-import { upsertById } from '../../domain/records.js';
 import { deleteRotation } from '../../domain/rotations/deleteRotation.js';
+import { saveRotation } from '../../domain/rotations/saveRotation.js';
 import { listShifts } from '../../domain/shifts/listShifts.js';
 import { cancelShift, deleteShift, moveShift, saveShift } from '../../domain/shifts/shiftEdits.js';
 import { deleteWorkplace, saveWorkplace } from '../../domain/workplaces/workplaceEdits.js';
@@ -58,12 +58,11 @@ const actionArbitrary = fc.oneof(
           : schedule,
       ),
     ),
-  fc.record({ id: fc.noBias(fc.uuid()), anchor: dateArbitrary }).map((fields) =>
-    editSchedule((schedule) => ({
-      ...schedule,
-      rotations: upsertById(schedule.rotations, buildRotation(fields)),
-    })),
-  ),
+  fc
+    .record({ id: fc.constantFrom('rotation', 'second'), anchor: dateArbitrary })
+    .map((fields) =>
+      editSchedule((schedule) => saveRotation(schedule, buildRotation(fields), { now: NOW })),
+    ),
   fc
     .boolean()
     .map((keepPastShifts) =>

@@ -7,13 +7,13 @@ import { formatDateRange, formatShortDate } from '../../../i18n/formatDates.js';
 import { payHistoryStrings } from '../../../i18n/termsStrings.js';
 import { workplaceStrings } from '../../../i18n/workplaceStrings.js';
 import { DraftListScreen } from '../DraftListScreen.js';
+import { useTermGroups } from '../terms/useTermGroups.js';
 import { useDraftTerms, useWorkplaceDraft } from '../WorkplaceDraftContext.js';
 
 export function PayHistoryScreen({ navigation }) {
   const { draft, removeLatestChange } = useWorkplaceDraft();
   const { terms: latestTerms } = useDraftTerms();
-  const { formatRate } = useFormatters();
-  const describeRate = (terms) => workplaceStrings.hourlyRate(formatRate(terms.baseRate));
+  const describeTerms = useTermsDescriber([...draft.previousTerms, latestTerms]);
   const hasHistory = draft.previousTerms.length > 0;
 
   return (
@@ -22,7 +22,7 @@ export function PayHistoryScreen({ navigation }) {
         <ListRow
           icon="trending-up"
           title={describeDates(getTermsStartDate(draft), null)}
-          description={describeRate(latestTerms)}
+          description={describeTerms(latestTerms)}
         />
         {hasHistory && (
           <LinkButton
@@ -41,7 +41,7 @@ export function PayHistoryScreen({ navigation }) {
                 key={termsIndex}
                 icon="history"
                 title={describeDates(getTermsStartDate(draft, termsIndex), terms.effectiveEndDate)}
-                description={describeRate(terms)}
+                description={describeTerms(terms)}
                 onPress={() => navigation.navigate('EarlierTerms', { termsIndex })}
               />
             ))
@@ -50,6 +50,19 @@ export function PayHistoryScreen({ navigation }) {
       )}
     </DraftListScreen>
   );
+}
+
+/** Returns `describeTerms(terms)`: the base rate, and each term that varies among `allTerms`. */
+function useTermsDescriber(allTerms) {
+  const { formatRate } = useFormatters();
+  const varyingGroups = useTermGroups().filter(
+    (group) => new Set(allTerms.map(group.describeTerms)).size > 1,
+  );
+  return (terms) =>
+    [
+      workplaceStrings.hourlyRate(formatRate(terms.baseRate)),
+      ...varyingGroups.map((group) => `${group.title}: ${group.describeTerms(terms)}`),
+    ].join('\n');
 }
 
 /** Either date is null where the terms are unbounded. */

@@ -75,3 +75,34 @@ describe('after a raise from 50 to 52 on January 10', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a day before Jan 9, 2027');
   });
 });
+
+test("editing a raise that is still ahead leaves today's rate alone by default", async () => {
+  const previousTerms = [{ effectiveEndDate: '2027-01-14', baseRate: '50' }];
+  await openWorkplaceEditor({
+    workplaces: [buildWorkplace({ baseRate: '52', previousTerms })],
+    shifts: buildJanuaryShifts([4, 13, 15]),
+  });
+  await fillField('Base rate', '55');
+  await press('Save workplace');
+
+  await saveAndShowCalendar();
+
+  expect(getPeriodTotal()).toBe('$1,860.00');
+});
+
+test.each([
+  ['this month', '2027-01-01T12:00:00Z', /^All shifts/],
+  ['last year', '2026-01-01T12:00:00Z', /^From a date/],
+])(
+  'a first night differential at a workplace added %s has its own default',
+  async (_, createdAt, expectedScope) => {
+    await openWorkplaceEditor({
+      workplaces: [buildWorkplace({ createdAt })],
+      shifts: buildJanuaryShifts([4]),
+    });
+    await press(/^Night differential/);
+    await fillField('Amount', '5');
+    await press('Done', 'Save workplace');
+    expect(screen.getByLabelText(expectedScope)).toBeChecked();
+  },
+);

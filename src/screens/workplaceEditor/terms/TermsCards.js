@@ -2,33 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { calculateOvertimeExample } from '../../../domain/pay/overtimeExample.js';
-import { commonStrings } from '../../../i18n/commonStrings.js';
-import {
-  differentialStrings,
-  holidayStrings,
-  nightStrings,
-  overtimeStrings,
-  premiumStrings,
-  stipendStrings,
-  termsStrings,
-} from '../../../i18n/termsStrings.js';
+import { termsStrings } from '../../../i18n/termsStrings.js';
 import { useDraftTerms } from '../WorkplaceDraftContext.js';
 import { OvertimeBasisCard } from './OvertimeBasisCard.js';
-import { useTermsSummaries } from './useTermsSummaries.js';
+import { useTermGroups } from './useTermGroups.js';
+
+/** The differentials and overtime, which the overtime question follows. */
+const MAIN_GROUP_COUNT = 3;
 
 /** A row for each group of terms, and the overtime question once there is a differential. */
 export function TermsCards({ termsIndex }) {
   const navigation = useNavigation();
   const { terms, updateTerms } = useDraftTerms(termsIndex);
-  const summaries = useTermsSummaries();
+  const groups = useTermGroups();
   const overtimeExample = calculateOvertimeExample(terms);
 
-  function renderRow(routeName, icon, title, summary) {
+  function renderRow({ routeName, icon, title, describeTerms }) {
     return (
       <ListRow
+        key={routeName}
         icon={icon}
         title={title}
-        description={summary || commonStrings.none}
+        description={describeTerms(terms)}
         onPress={() => navigation.navigate(routeName, { termsIndex })}
       />
     );
@@ -37,24 +32,7 @@ export function TermsCards({ termsIndex }) {
   return (
     <>
       <Card title={termsStrings.pay} isList>
-        {renderRow(
-          'NightDifferential',
-          'weather-night',
-          nightStrings.title,
-          summaries.describeNightPay(terms),
-        )}
-        {renderRow(
-          'Differentials',
-          'calendar-weekend-outline',
-          differentialStrings.title,
-          summaries.describeDifferentials(terms),
-        )}
-        {renderRow(
-          'Overtime',
-          'lightning-bolt-outline',
-          overtimeStrings.title,
-          summaries.describeOvertime(terms),
-        )}
+        {groups.slice(0, MAIN_GROUP_COUNT).map(renderRow)}
       </Card>
       {overtimeExample && (
         <OvertimeBasisCard
@@ -63,21 +41,7 @@ export function TermsCards({ termsIndex }) {
           onChange={(otBasis) => updateTerms({ otBasis })}
         />
       )}
-      <Card isList>
-        {renderRow(
-          'Premiums',
-          'account-star-outline',
-          premiumStrings.title,
-          summaries.describePremiums(terms),
-        )}
-        {renderRow(
-          'Holidays',
-          'star-outline',
-          holidayStrings.title,
-          summaries.describeHolidays(terms),
-        )}
-        {renderRow('Stipend', 'airplane', stipendStrings.title, summaries.describeStipend(terms))}
-      </Card>
+      <Card isList>{groups.slice(MAIN_GROUP_COUNT).map(renderRow)}</Card>
     </>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../../../i18n/exportStrings.js';
 import { formatMonthDay, formatShortDate, SHORT_WEEKDAY_NAMES } from '../../../i18n/formatDates.js';
 import { joinDetails } from '../../../i18n/formatText.js';
-import { formatCompactTime } from '../../../i18n/formatTimes.js';
+import { formatCompactTimeRange } from '../../../i18n/formatTimes.js';
 import { getShiftTitle, getWorkplaceName, shiftStrings } from '../../../i18n/shiftStrings.js';
 import { getBadgeType, getFillStyle, renderTypeBadge } from './badges.js';
 import { html } from './html.js';
@@ -111,8 +111,7 @@ function renderCompactChip({ shift, workplace }, context) {
 }
 
 function formatChipTimes(shift, { uses24HourClock }) {
-  const { startTime, endTime } = getLocalTiming(shift);
-  return [startTime, endTime].map((time) => formatCompactTime(time, uses24HourClock)).join('–');
+  return formatCompactTimeRange(getLocalTiming(shift), uses24HourClock);
 }
 
 function renderWorkplaceDot(workplace, { workplaces, hasWorkplaceNumbers }) {

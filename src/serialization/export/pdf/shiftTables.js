@@ -80,8 +80,15 @@ export function renderTotalsTable({ range, rows, totals }, options) {
     </div>
     ${workplaceRows}
     <div class="grand-total">${renderTotalsRow(exportFileStrings.total, totals, options)}</div>
-    ${options.includesPay && html`<p class="footnote">${exportFileStrings.payFootnote}</p>`}
+    ${options.includesPay && renderPayFootnote(totals, options)}
   </section>`;
+}
+
+function renderPayFootnote({ stipendPay }, { currency }) {
+  const stipendNote = payStrings.includesStipend(formatCurrency(stipendPay, currency));
+  return html`<p class="footnote">
+    ${!stipendPay.isZero() && `${stipendNote}.`} ${exportFileStrings.payFootnote}
+  </p>`;
 }
 
 function renderTotalsRow(label, totals, options) {

@@ -6,7 +6,7 @@ import { expandRotation } from './expandRotation.js';
  * Returns `{ rotation, movedToDate }` for each rotation whose shift on `date` was deleted
  * (`movedToDate` is null) or moved to another day.
  */
-export function listVacatedRotationDays(schedule, date) {
+export function listRemovedOccurrences(schedule, date) {
   return schedule.exceptions
     .filter((exception) => exception.date === date)
     .map(({ rotationId, replacementShiftId }) => {

@@ -6,21 +6,21 @@ import { Text } from '../../components/Text.js';
 import { MAX_FONT_SCALE, SPACING } from '../../constants/tokens.js';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { roundToCents } from '../../domain/money.js';
-import { calculateShiftWorth } from '../../domain/pay/shiftWorth.js';
+import { calculatePayDifference } from '../../domain/pay/payDifference.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { formatHours } from '../../i18n/formatNumbers.js';
 import { shiftEditorStrings } from '../../i18n/shiftEditorStrings.js';
 
 /** What saving `shift` does to the paycheck. `originalShift` is null for a new shift. */
-export function ShiftWorth({ shift, originalShift }) {
+export function PayDifference({ shift, originalShift }) {
   // Fixed at mount, or the figure would drop to zero between the save and the screen's closing.
   const [schedule] = useState(useSchedule());
   const { formatCurrency } = useFormatters();
-  const worth = useMemo(
-    () => calculateShiftWorth(schedule, shift, originalShift),
+  const difference = useMemo(
+    () => calculatePayDifference(schedule, shift, originalShift),
     [schedule, shift, originalShift],
   );
-  const { icon, color, message } = describeWorth(worth, formatCurrency);
+  const { icon, color, message } = describeDifference(difference, formatCurrency);
 
   return (
     <View aria-live="polite" style={styles.row}>
@@ -34,9 +34,9 @@ export function ShiftWorth({ shift, originalShift }) {
         >
           {message}
         </Text>
-        {worth.overtimeMinutes > 0 && (
+        {difference.overtimeMinutes > 0 && (
           <Hint variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
-            {shiftEditorStrings.overtime(formatHours(worth.overtimeMinutes))}
+            {shiftEditorStrings.overtime(formatHours(difference.overtimeMinutes))}
           </Hint>
         )}
       </View>
@@ -44,15 +44,15 @@ export function ShiftWorth({ shift, originalShift }) {
   );
 }
 
-function describeWorth({ grossPay, isSinglePaycheck }, formatCurrency) {
-  const { worthGain, worthLoss, worthUnchanged } = shiftEditorStrings;
+function describeDifference({ grossPay, isSinglePaycheck }, formatCurrency) {
+  const { payIncrease, payDecrease, payUnchanged } = shiftEditorStrings;
   if (roundToCents(grossPay).isZero()) {
-    return { icon: 'trending-neutral', color: 'onSurfaceVariant', message: worthUnchanged };
+    return { icon: 'trending-neutral', color: 'onSurfaceVariant', message: payUnchanged };
   }
   const amount = formatCurrency(grossPay.abs());
   return grossPay.isPositive()
-    ? { icon: 'trending-up', color: 'positive', message: worthGain(amount, isSinglePaycheck) }
-    : { icon: 'trending-down', color: 'overtime', message: worthLoss(amount, isSinglePaycheck) };
+    ? { icon: 'trending-up', color: 'positive', message: payIncrease(amount, isSinglePaycheck) }
+    : { icon: 'trending-down', color: 'overtime', message: payDecrease(amount, isSinglePaycheck) };
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,7 @@ import { getPayContextRange, listShiftPays } from './shiftPay.js';
  * `{ grossPay, overtimeMinutes, isSinglePaycheck }`. `originalShift` is the shift before the
  * edit, if any. `isSinglePaycheck` is whether all of it falls in the pay period of `shift`.
  */
-export function calculateShiftWorth(schedule, shift, originalShift) {
+export function calculatePayDifference(schedule, shift, originalShift) {
   const changedShifts = originalShift ? [shift, originalShift] : [shift];
   const paysBefore = listAffectedShiftPays(schedule, changedShifts);
   const paysAfter = listAffectedShiftPays(saveShift(schedule, shift), changedShifts);
@@ -44,9 +44,8 @@ function listAffectedShiftPays(schedule, changedShifts) {
 function subtractEarnings(paysAfter, paysBefore) {
   const after = summarizeShiftPays(paysAfter);
   const before = summarizeShiftPays(paysBefore);
-  const countOvertime = (earnings) => earnings.overtimeMinutes + earnings.doubleTimeMinutes;
   return {
     grossPay: after.grossPay.minus(before.grossPay),
-    overtimeMinutes: countOvertime(after) - countOvertime(before),
+    overtimeMinutes: after.allOvertimeMinutes - before.allOvertimeMinutes,
   };
 }
