@@ -8,6 +8,12 @@ jest.mock(
 // FlashList measures native views, which Jest lacks. FlatList has the same interface.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
+// @react-navigation/stack reads React Native's deprecated InteractionManager when it loads.
+const printWarning = console.warn;
+console.warn = (message, ...parameters) => {
+  if (!String(message).startsWith('InteractionManager')) printWarning(message, ...parameters);
+};
+
 let consoleErrors;
 
 beforeEach(() => {

@@ -55,3 +55,14 @@ test('saving scrolls an invalid field into view', async ({ app, page }) => {
 
   await expect(page.getByText('Use a number, such as 42.75')).toBeInViewport({ ratio: 1 });
 });
+
+test('a swipe brings the next month into view without opening a day', async ({ app, page }) => {
+  await app.open('typical');
+  await app.getControl(/^Saturday, January 16/).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(40, 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(app.getControl(/^Sunday, February 14/)).toBeInViewport({ ratio: 1 });
+});

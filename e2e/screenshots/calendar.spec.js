@@ -57,3 +57,13 @@ test('day sheet of a moved rotation shift', async ({ app }) => {
   await app.press('Close', /^Saturday, February 13/);
   await app.captureScreen('day-sheet-moved-away');
 });
+
+test.describe('after a flight', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('day sheet', async ({ app }) => {
+    await app.open('typical');
+    await app.press(/^Wednesday, January 13/);
+    await app.captureScreen('day-sheet-other-time-zone');
+  });
+});

@@ -2,6 +2,7 @@
 // `{ startDate, endDate }`. Dates compare and sort as strings. Day arithmetic runs in UTC, where
 // every day has 24 hours; it is in hot loops, so it avoids date-fns's parser and formatter.
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { splitIntoChunks } from './records.js';
 
@@ -73,6 +74,14 @@ export function getDayOfMonth(date) {
 
 export function addMonths(month, monthCount) {
   return getMonth(toLocalDate(addMonthsToDate(toDateObject(`${month}-01`), monthCount)));
+}
+
+/** Returns `endMonth` minus `startMonth`, in months. */
+export function countMonthsBetween(startMonth, endMonth) {
+  return differenceInCalendarMonths(
+    toDateObject(`${endMonth}-01`),
+    toDateObject(`${startMonth}-01`),
+  );
 }
 
 /** Returns `dayOfMonth` in `month`, or the month's last day when the month is shorter. */

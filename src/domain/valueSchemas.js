@@ -8,11 +8,7 @@ const SUPPORTED_YEAR = /^(19|2\d)/;
 export const idSchema = z.string().min(1);
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR);
 export const timeSchema = z.iso.time({ precision: -1 });
-/** Seconds are optional. */
-export const timestampSchema = z.union([
-  z.iso.datetime({ offset: true }).regex(SUPPORTED_YEAR),
-  z.iso.datetime({ offset: true, precision: -1 }).regex(SUPPORTED_YEAR),
-]);
+export const timestampSchema = z.iso.datetime({ offset: true }).regex(SUPPORTED_YEAR);
 export const weekdaySchema = z.int().min(0).max(6);
 export const colorSchema = z.string().regex(/^#([0-9a-f]{3}){1,2}$/i);
 

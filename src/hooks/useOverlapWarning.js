@@ -15,7 +15,10 @@ export function useOverlapWarning() {
       if (!overlappingShift) return;
       showSaveWarning({
         message: shiftStrings.overlapTitle,
-        detail: describeShift(overlappingShift, findWorkplace(schedule, shift.workplaceId)),
+        detail: describeShift(
+          overlappingShift,
+          findWorkplace(schedule, overlappingShift.workplaceId),
+        ),
       });
     },
     [describeShift],

@@ -1,11 +1,9 @@
 import { Decimal, roundToCents } from '../domain/money.js';
 import { MINUTES_PER_HOUR } from '../domain/times.js';
 
-const integerFormat = new Intl.NumberFormat('en-US');
-
-/** Groups the integer digits of a non-negative decimal string: "2494.50" → "2,494.50". */
+/** "2494.50" → "2,494.50". Intl.NumberFormat would need a float, and is slow to start at launch. */
 function groupDigits(decimalText) {
-  return decimalText.replace(/^\d{4,}/, (digits) => integerFormat.format(Number(digits)));
+  return decimalText.replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 function prefixCurrency(decimalText, currency) {

@@ -21,7 +21,8 @@ export const shiftEditorStrings = {
   rotationDay: 'This changes only this day of your rotation.',
   endNotAfterStart: 'The end must be after the start',
   durationTooLong: 'A shift can be 24 hours at most',
-  overlap: (title, times) => `Overlaps your ${title} shift, ${times}. You can still save.`,
+  overlap: (title, workplaceName, times) =>
+    `Overlaps your ${title} shift at ${workplaceName}, ${times}. You can still save.`,
   payIncrease: (amount, isSinglePaycheck) =>
     `Adds ${amount} to ${isSinglePaycheck ? 'this paycheck' : 'your pay'}`,
   payDecrease: (amount, isSinglePaycheck) =>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { TEXT_STYLES } from '../../constants/tokens.js';
 import { useToday } from '../../contexts/ClockContext.js';
 import { getYear } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 import { DateTimePrompt } from '../DateTimePrompt.js';
 import { Text } from '../Text.js';
@@ -18,6 +20,7 @@ import { FieldOutline } from './FieldOutline.js';
 export function DateTimeField({ name, mode, label, hint, emptyText, initialValue, onChange }) {
   const { field, fieldState } = useController({ name });
   const { formatDate, formatShortDate, formatTime } = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = mode === 'date' ? formatDate : formatTime;
@@ -47,7 +50,9 @@ export function DateTimeField({ name, mode, label, hint, emptyText, initialValue
         isInvalid={fieldState.invalid}
         onPress={handleOpen}
       >
-        <Text variant="subtitle">{hasYear ? formatShortDate(field.value) : valueText}</Text>
+        <Text variant={hasYear && isNarrow ? 'label' : 'subtitle'} style={styles.value}>
+          {hasYear ? formatShortDate(field.value) : valueText}
+        </Text>
       </FieldOutline>
       {isOpen && (
         <DateTimePrompt
@@ -61,3 +66,7 @@ export function DateTimeField({ name, mode, label, hint, emptyText, initialValue
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { lineHeight: TEXT_STYLES.subtitle.lineHeight },
+});

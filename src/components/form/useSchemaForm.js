@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { createSchemaResolver } from './schemaResolver.js';
 
 /**
  * Returns `{ form, leaveForm }`: a react-hook-form validated by the zod `schema`, on a screen that
@@ -8,7 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
  * `useDiscardGuard` for `leaveForm`.
  */
 export function useSchemaForm(schema, defaultValues, { hasOtherEdits = false } = {}) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm({ resolver: createSchemaResolver(schema), defaultValues });
   const leaveForm = useDiscardGuard(form.formState.isDirty || hasOtherEdits);
   return { form, leaveForm };
 }

@@ -16,7 +16,7 @@ export function listLinkedShifts(schedule) {
   const linksByShiftId = new Map();
   const generatedShifts = [];
   for (const rotation of schedule.rotations) {
-    for (const { date, ...link } of getRotationLinks(rotation)) {
+    for (const { date, ...link } of rotation.importLinks) {
       linksByShiftId.set(getOccurrenceKey(rotation.id, date), link);
       generatedShifts.push(
         ...listGeneratedShifts(schedule, rotation, { startDate: date, endDate: date }),
@@ -42,18 +42,13 @@ export function saveLinks(schedule, items) {
   };
 }
 
-/** A rotation created since launch has not passed through its schema, so it lacks the default. */
-function getRotationLinks(rotation) {
-  return rotation.importLinks ?? [];
-}
-
 function saveRotationLinks(rotation, items) {
   const newLinks = items
     .filter(({ shift }) => isGeneratedShift(shift) && shift.rotationId === rotation.id)
     .map(({ shift, link }) => ({ date: shift.occurrenceDate, ...link }));
   if (newLinks.length === 0) return rotation;
   const linksByDate = new Map(
-    [...getRotationLinks(rotation), ...newLinks].map((link) => [link.date, link]),
+    [...rotation.importLinks, ...newLinks].map((link) => [link.date, link]),
   );
   return { ...rotation, importLinks: [...linksByDate.values()] };
 }

@@ -11,6 +11,7 @@ export function createDefaultRotation(schedule, { id, workplaceId, anchor }) {
     template: getUsualTemplate(schedule, workplaceId),
     alternateTemplate: null,
     previousVersions: [],
+    importLinks: [],
   };
   return applyPreset(rotation, ROTATION_PRESETS[0]);
 }

@@ -34,5 +34,5 @@ export function createRotationPreview(schedule, rotation, startDate) {
 
 /** A null `workplaceId` searches all workplaces, so that a conflict with a second job shows. */
 function overlapsAnyShift(schedule, shift) {
-  return findOverlappingShifts(schedule, { ...shift, workplaceId: null }).length > 0;
+  return findOverlappingShifts(schedule, shift).length > 0;
 }

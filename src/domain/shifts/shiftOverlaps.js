@@ -3,14 +3,13 @@ import { listShifts } from './listShifts.js';
 import { isCancelled } from './shiftStatus.js';
 import { getLocalStartDate } from './shiftTiming.js';
 
-/** Returns the other shifts at the same workplace that overlap `shift`, ignoring cancelled ones. */
+/** Returns the other shifts at any workplace that overlap `shift`, ignoring cancelled ones. */
 export function findOverlappingShifts(schedule, shift) {
   if (isCancelled(shift)) return [];
   const date = getLocalStartDate(shift);
   return listShifts(schedule, {
     startDate: addDays(date, -2),
     endDate: addDays(date, 2),
-    workplaceId: shift.workplaceId,
   }).filter((other) => other.id !== shift.id && !isCancelled(other) && isOverlap(shift, other));
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { startTransition, useCallback, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../components/LinkButton.js';
 import { TabScreen } from '../../components/TabScreen.js';
@@ -10,7 +10,7 @@ import { listActiveWorkplaces } from '../../domain/workplaces/workplaceQueries.j
 import { welcomeStrings } from '../../i18n/welcomeStrings.js';
 import { CalendarFooter } from './CalendarFooter.js';
 import { CorruptionNotice } from './CorruptionNotice.js';
-import { MonthGrid } from './MonthGrid.js';
+import { MonthPager } from './MonthPager.js';
 import { MonthHeader } from './MonthHeader.js';
 import { QuickAddBar } from './QuickAddBar.js';
 import { TotalsBanner } from './TotalsBanner.js';
@@ -31,7 +31,8 @@ export function CalendarScreen({ navigation }) {
 
   const handlePressDay = useCallback(
     (date) => {
-      selectDate(date);
+      // The sheet or the new chip comes first; the selection and its totals follow.
+      startTransition(() => selectDate(date));
       if (isQuickAddActive) toggleDay(date);
       else navigation.navigate('DaySheet', { date });
     },
@@ -53,7 +54,7 @@ export function CalendarScreen({ navigation }) {
         )}
         <TotalsBanner />
       </View>
-      <MonthGrid onPressDay={handlePressDay} />
+      <MonthPager onPressDay={handlePressDay} />
       {isQuickAddActive ? (
         <QuickAddBar quickAdd={quickAdd} />
       ) : (

@@ -74,13 +74,13 @@ describe('a day', () => {
       shifts: ['05:00', '06:00', '07:00'].map((startTime) => buildShift({ startTime })),
     });
     expect(listBadgeColors('January 4')).toHaveLength(2);
-    expect(within(getDayCell('January 4')).getByText('D +1')).toBeOnTheScreen();
+    expect(within(getDayCell('January 4')).getByText(/\+1$/)).toBeOnTheScreen();
   });
 
   test('uses compact chips in a short grid', async () => {
     await renderApp({ shifts: [buildShift()] });
-    fireEvent(screen.getByTestId('month-grid'), 'layout', {
-      nativeEvent: { layout: { height: 250 } },
+    fireEvent(screen.getByTestId('month-pager'), 'layout', {
+      nativeEvent: { layout: { width: 320, height: 250 } },
     });
     expect(within(getDayCell('January 4')).queryByText('7a')).toBeNull();
   });

@@ -1,32 +1,24 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { MARKER_ICONS } from '../../constants/shiftIcons.js';
-import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants/tokens.js';
+import { RADIUS } from '../../constants/tokens.js';
 import { getDayOfMonth } from '../../domain/dates.js';
+import { CELL_BORDER_WIDTH } from './cellLayout.js';
 import { ShiftChip } from './ShiftChip.js';
 
-/** From roomiest to tightest. A cell uses the first whose `minHeight` it has. */
-const DENSITIES = [
-  { minHeight: 70, maxChipCount: 2, hasCaption: true, numberSize: 22 },
-  { minHeight: 60, maxChipCount: 2, hasCaption: true, numberSize: 18 },
-  { minHeight: 52, maxChipCount: 2, hasCaption: false, numberSize: 16 },
-  { minHeight: -Infinity, maxChipCount: 1, hasCaption: false, numberSize: 16 },
-];
+const NUMBER_WIDTH = 22;
 
-export function getCellDensity(cellHeight) {
-  return DENSITIES.find((density) => cellHeight >= density.minHeight);
-}
-
-/** `day` is rebuilt for every change of the schedule, so props are compared by value. */
-export const DayCell = memo(function DayCell({ day, density, isSelected, onPress }) {
+/** `day` and `layout` are rebuilt for every change of the schedule, so props compare by value. */
+export const DayCell = memo(function DayCell({ day, layout, isSelected, onPress }) {
   const { colors } = useTheme();
-  const visibleChips = day.chips.slice(0, density.maxChipCount);
+  const visibleChips = day.chips.slice(0, layout.lineCount);
   const hiddenCount = day.chips.length - visibleChips.length;
+  const numberColor = day.isInMonth ? 'onSurface' : 'onSurfaceVariant';
 
   return (
     <Touchable
@@ -35,11 +27,23 @@ export const DayCell = memo(function DayCell({ day, density, isSelected, onPress
       onPress={() => onPress(day.date)}
       style={[
         styles.cell,
+        { gap: layout.gap },
         day.isInMonth && { backgroundColor: colors.surface },
         isSelected && { borderColor: colors.primary },
       ]}
     >
-      <DayNumber day={day} size={density.numberSize} />
+      <Text
+        variant={day.isInMonth ? 'captionStrong' : 'caption'}
+        color={day.isToday ? 'onPrimary' : numberColor}
+        allowFontScaling={false}
+        style={[
+          styles.number,
+          { lineHeight: layout.numberHeight },
+          day.isToday && [styles.today, { backgroundColor: colors.primary }],
+        ]}
+      >
+        {getDayOfMonth(day.date)}
+      </Text>
       {day.markerKinds.map((kind) => (
         <Icon key={kind} {...MARKER_ICONS[kind]} size="xs" style={[styles.marker, styles[kind]]} />
       ))}
@@ -47,7 +51,8 @@ export const DayCell = memo(function DayCell({ day, density, isSelected, onPress
         <ShiftChip
           key={chipIndex}
           chip={chip}
-          hasCaption={density.hasCaption && day.chips.length === 1}
+          layout={layout}
+          isSingle={day.chips.length === 1}
           hiddenCount={chipIndex === visibleChips.length - 1 ? hiddenCount : 0}
         />
       ))}
@@ -55,44 +60,16 @@ export const DayCell = memo(function DayCell({ day, density, isSelected, onPress
   );
 }, isEqual);
 
-function DayNumber({ day, size }) {
-  const { colors } = useTheme();
-  const color = day.isInMonth ? 'onSurface' : 'onSurfaceVariant';
-  return (
-    <View
-      style={[styles.number, { height: size }, day.isToday && { backgroundColor: colors.primary }]}
-    >
-      <Text
-        variant={day.isInMonth ? 'captionStrong' : 'caption'}
-        color={day.isToday ? 'onPrimary' : color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.grid}
-        style={styles.numberText}
-      >
-        {getDayOfMonth(day.date)}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   cell: {
     flex: 1,
-    gap: SPACING.xxs,
-    padding: 1,
-    borderWidth: 2,
+    borderWidth: CELL_BORDER_WIDTH,
     borderColor: 'transparent',
-    borderRadius: RADIUS.sm + 2,
+    borderRadius: RADIUS.sm + CELL_BORDER_WIDTH,
   },
-  number: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 22,
-    borderRadius: RADIUS.md,
-    overflow: 'hidden',
-  },
-  numberText: { lineHeight: 16 },
-  marker: { position: 'absolute', top: 1 },
-  holiday: { left: 0 },
-  payday: { right: 0 },
+  number: { alignSelf: 'center', width: NUMBER_WIDTH, textAlign: 'center' },
+  today: { borderRadius: NUMBER_WIDTH / 2, overflow: 'hidden' },
+  marker: { position: 'absolute', top: 0 },
+  holiday: { left: -1 },
+  payday: { right: -1 },
 });

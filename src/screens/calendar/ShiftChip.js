@@ -1,64 +1,71 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../../components/Icon.js';
-import { Text } from '../../components/Text.js';
 import { applyAlpha, getTextColorOn } from '../../constants/colors.js';
 import { SHIFT_ICONS } from '../../constants/shiftIcons.js';
-import { MAX_FONT_SCALE, RADIUS } from '../../constants/tokens.js';
+import { RADIUS, TEXT_STYLES } from '../../constants/tokens.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
 
+const THIN_SPACE = '\u2009';
+
 /**
- * A badge in the type's colour over an edge in the workplace's. With `hasCaption`, a strip between
- * them holds the name or the start time. A positive `hiddenCount` replaces the icon with "+1".
+ * A badge in the type's colour over an edge in the workplace's. For a day's single shift, a strip
+ * between them holds the name or the start time. A positive `hiddenCount` shows as "+1".
  */
-export function ShiftChip({ chip, hasCaption, hiddenCount }) {
-  const { dark } = useTheme();
-  const badgeTextColor = getTextColorOn(chip.color);
-  const cancelledStyle = chip.isCancelled && styles.struckThrough;
-  const stripColor = hasCaption && applyAlpha(chip.edgeColor, dark ? 0.42 : 0.16);
+export function ShiftChip({ chip, layout, isSingle, hiddenCount }) {
+  const { colors, dark } = useTheme();
+  const textColor = getTextColorOn(chip.color);
+  const badge = hiddenCount > 0 ? `+${hiddenCount}` : shiftStrings.typeBadges[chip.type];
+  const lineStyle = [
+    { lineHeight: isSingle ? layout.singleChipLineHeight : layout.stackedChipLineHeight },
+    chip.isCancelled && styles.struckThrough,
+  ];
 
   return (
     <View
       style={[
         styles.chip,
-        { borderColor: chip.edgeColor },
-        hasCaption && [styles.captionedChip, { backgroundColor: stripColor }],
+        { borderBottomColor: chip.edgeColor, borderBottomWidth: layout.edgeHeight },
       ]}
     >
-      <View testID="shift-badge" style={[styles.row, { backgroundColor: chip.color }]}>
-        {hiddenCount === 0 && (
-          <Icon name={SHIFT_ICONS[chip.type]} size="xs" color={badgeTextColor} />
-        )}
-        <ChipText variant="microStrong" style={[{ color: badgeTextColor }, cancelledStyle]}>
-          {shiftStrings.typeBadges[chip.type]}
-          {hiddenCount > 0 && ` +${hiddenCount}`}
-        </ChipText>
-      </View>
-      {hasCaption && (
-        <View style={styles.row}>
-          <ChipText variant="micro" style={[styles.caption, cancelledStyle]}>
-            {chip.caption}
-          </ChipText>
-        </View>
+      <Text
+        testID="shift-badge"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[
+          styles.badge,
+          badge.length > 2 && styles.longBadge,
+          lineStyle,
+          { color: textColor, backgroundColor: chip.color },
+        ]}
+      >
+        <Icon name={SHIFT_ICONS[chip.type]} size="xs" color={textColor} />
+        {THIN_SPACE + badge}
+      </Text>
+      {isSingle && layout.lineCount > 1 && (
+        <Text
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[
+            styles.caption,
+            lineStyle,
+            {
+              color: colors.onSurface,
+              backgroundColor: applyAlpha(chip.edgeColor, dark ? 0.42 : 0.16),
+            },
+          ]}
+        >
+          {chip.caption}
+        </Text>
       )}
     </View>
   );
 }
 
-function ChipText(props) {
-  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.grid} {...props} />;
-}
-
 const styles = StyleSheet.create({
-  chip: {
-    flex: 1,
-    maxHeight: 24,
-    borderBottomWidth: 3,
-    borderRadius: RADIUS.sm - 1,
-    overflow: 'hidden',
-  },
-  captionedChip: { maxHeight: 48 },
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
-  caption: { flexShrink: 1, paddingHorizontal: 1 },
+  chip: { borderRadius: RADIUS.sm - 1, overflow: 'hidden' },
+  badge: { ...TEXT_STYLES.microStrong, textAlign: 'center' },
+  longBadge: { fontSize: TEXT_STYLES.microStrong.fontSize - 1, letterSpacing: -0.2 },
+  caption: { ...TEXT_STYLES.micro, paddingHorizontal: 1, textAlign: 'center' },
   struckThrough: { textDecorationLine: 'line-through' },
 });

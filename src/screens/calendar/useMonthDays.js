@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { getShiftColor, getWorkplaceColor } from '../../constants/shiftColors.js';
 import { useToday } from '../../contexts/ClockContext.js';
-import { useSchedule, useSettings } from '../../contexts/DataContext.js';
-import { useWorkplaceFilter } from '../../contexts/SelectionContext.js';
+import { useSettings } from '../../contexts/DataContext.js';
 import { getMonth, getMonthGridRange, listWeeks } from '../../domain/dates.js';
 import { listDayMarkers } from '../../domain/pay/dayMarkers.js';
 import { groupBy } from '../../domain/records.js';
@@ -17,10 +16,8 @@ import { formatHours } from '../../i18n/formatNumbers.js';
 import { joinSpoken } from '../../i18n/formatText.js';
 
 /** Returns the weeks of `month` as rows of the plain values that a DayCell displays. */
-export function useMonthDays(month) {
-  const schedule = useSchedule();
+export function useMonthDays(schedule, month, workplaceId) {
   const { weekStart } = useSettings();
-  const workplaceId = useWorkplaceFilter();
   const today = useToday();
   const formatters = useFormatters();
 

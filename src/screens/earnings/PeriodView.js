@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Deferred } from '../../components/Deferred.js';
 import { Hint } from '../../components/Hint.js';
 import { ScrollContent } from '../../components/ScrollContent.js';
 import { useToday } from '../../contexts/ClockContext.js';
@@ -38,6 +39,20 @@ export function PeriodView() {
   const isSinglePaycheck = !hasOwnPeriods && paychecks.length === 1;
   const payday = isSinglePaycheck && getPayday(paychecks[0].workplace, range);
 
+  const [firstCard, ...laterCards] = [
+    hasOwnPeriods && workplaceTotals.length > 0 && (
+      <WorkplaceTotalsCard key="totals" totals={workplaceTotals} />
+    ),
+    !isPayPeriod && paychecks.length > 1 && <Hint key="hint">{earningsStrings.ownPeriods}</Hint>,
+    ...paychecks.map((paycheck) => (
+      <PaycheckCard
+        key={paycheck.workplace.id}
+        paycheck={paycheck}
+        hasSummary={!isSinglePaycheck}
+      />
+    )),
+  ].filter(Boolean);
+
   return (
     // The key scrolls back to the total when the filter changes.
     <ScrollContent key={workplaceId}>
@@ -54,20 +69,15 @@ export function PeriodView() {
         onReset={isInRange(today, range) ? null : () => setSteppedDate(null)}
       />
       <NumberTiles tiles={listPeriodTiles(earnings)} />
-      {hasOwnPeriods && <WorkplaceTotalsCard totals={workplaceTotals} />}
-      {!isPayPeriod && paychecks.length > 1 && <Hint>{earningsStrings.ownPeriods}</Hint>}
-      {paychecks.map((paycheck) => (
-        <PaycheckCard
-          key={paycheck.workplace.id}
-          paycheck={paycheck}
-          hasSummary={!isSinglePaycheck}
+      {firstCard}
+      <Deferred>
+        {laterCards}
+        <HistoryChart
+          title={earningsStrings.history[unit]}
+          history={history}
+          onSelectDate={setSteppedDate}
         />
-      ))}
-      <HistoryChart
-        title={earningsStrings.history[unit]}
-        history={history}
-        onSelectDate={setSteppedDate}
-      />
+      </Deferred>
     </ScrollContent>
   );
 }

@@ -16,11 +16,12 @@ import {
   getOffsetChange,
   getPaidMinutes,
 } from '../../domain/shifts/shiftTiming.js';
+import { findWorkplace } from '../../domain/workplaces/workplaceQueries.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { WEEKDAY_NAMES } from '../../i18n/formatDates.js';
 import { joinDetails } from '../../i18n/formatText.js';
 import { shiftEditorStrings } from '../../i18n/shiftEditorStrings.js';
-import { getShiftTitle, shiftStrings } from '../../i18n/shiftStrings.js';
+import { getShiftTitle, getWorkplaceName, shiftStrings } from '../../i18n/shiftStrings.js';
 
 /** `draftShift` is null while the form is invalid. */
 export function TimingCard({ type, draftShift }) {
@@ -50,7 +51,8 @@ function describeDuration(shift) {
 
 function TimingNotices({ shift }) {
   const { formatShiftTimes } = useFormatters();
-  const [overlappingShift] = findOverlappingShifts(useSchedule(), shift);
+  const schedule = useSchedule();
+  const [overlappingShift] = findOverlappingShifts(schedule, shift);
   const hasClockChange = getOffsetChange(shift) !== 0;
 
   return (
@@ -61,6 +63,7 @@ function TimingNotices({ shift }) {
           tone="warning"
           message={shiftEditorStrings.overlap(
             getShiftTitle(overlappingShift),
+            getWorkplaceName(findWorkplace(schedule, overlappingShift.workplaceId)),
             formatShiftTimes(overlappingShift),
           )}
         />

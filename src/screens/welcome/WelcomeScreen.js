@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button.js';
+import { createSchemaResolver } from '../../components/form/schemaResolver.js';
 import { FormScreen } from '../../components/form/FormScreen.js';
 import { Hint } from '../../components/Hint.js';
 import {
@@ -23,7 +23,7 @@ export function WelcomeScreen() {
   const createNewWorkplace = useWorkplaceFactory();
   const restoreBackup = useRestoreBackup();
   const form = useForm({
-    resolver: zodResolver(createBasicFieldsSchema(currency)),
+    resolver: createSchemaResolver(createBasicFieldsSchema(currency)),
     defaultValues: getEmptyBasicFields(useSchedule()),
   });
 

@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '../../domain/dates.js';
 import { getOffsetMinutes, MILLISECONDS_PER_MINUTE } from '../../domain/times.js';
 import { getPropertyText, listProperties } from './calendarComponents.js';
@@ -11,6 +10,14 @@ const MILLISECONDS_PER_WEEK = DAYS_PER_WEEK * MILLISECONDS_PER_DAY;
 /** The longest time between two onsets of a yearly observance. */
 const MAX_ONSET_INTERVAL = 54 * MILLISECONDS_PER_WEEK;
 const STEPS_PER_LOOKUP = 20;
+const WALL_CLOCK_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hour12: false,
+};
 const UTC_OFFSET = /^([+-][01]\d):?([0-5]\d)(\d\d)?$/;
 
 /**
@@ -41,17 +48,27 @@ export function createZoneResolver(timeZoneComponents, consumeSteps) {
 }
 
 function findIanaZone(timeZoneId, consumeSteps) {
-  // `getTimezoneOffset` of date-fns-tz takes a wall clock, and depends on the device's own zone.
-  const getOffset = (instant) => parseUtcOffset(formatInTimeZone(instant, timeZoneId, 'xx'));
+  if (UTC_OFFSET.test(timeZoneId)) return () => parseUtcOffset(timeZoneId);
+  let format;
   try {
-    getOffset(Date.UTC(2000, 0));
+    format = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone: timeZoneId });
   } catch {
     return undefined;
   }
   return cacheByWeek((instant) => {
     consumeSteps(STEPS_PER_LOOKUP);
-    return getOffset(instant);
+    return getFormatOffset(format, instant);
   });
+}
+
+/** Returns the UTC offset of the zone of `format` at `instant`, in milliseconds. */
+function getFormatOffset(format, instant) {
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    format.formatToParts(instant).map(({ type, value }) => [type, Number(value)]),
+  );
+  // Without `hourCycle`, which not every engine supports, midnight can be hour 24.
+  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClock - Math.floor(instant / MILLISECONDS_PER_MINUTE) * MILLISECONDS_PER_MINUTE;
 }
 
 function createDefinedZone(component, consumeSteps) {

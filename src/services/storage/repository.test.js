@@ -81,6 +81,7 @@ describe('the size limit', () => {
     const fields = {
       customName: 'Float pool',
       note: 'n'.repeat(60),
+      importTag: 'hv3o0k0',
       importKey: `${randomUUID()}@example.test`,
     };
     await expect(saveShifts(5000, fields)).resolves.toBeUndefined();

@@ -1,0 +1,18 @@
+import { toNestErrors } from '@hookform/resolvers';
+
+/**
+ * Returns a react-hook-form resolver for the zod `schema`. Metro resolves `@hookform/resolvers/zod`
+ * to its CommonJS build, which bundles a second copy of react-hook-form.
+ */
+export function createSchemaResolver(schema) {
+  return function validateValues(values, _context, options) {
+    const { success, data, error } = schema.safeParse(values);
+    if (success) return { values: data, errors: {} };
+
+    const errorsByPath = {};
+    for (const { path, code, message } of error.issues) {
+      errorsByPath[path.join('.')] ??= { type: code, message };
+    }
+    return { values: {}, errors: toNestErrors(errorsByPath, options) };
+  };
+}
