@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { App } from '../App.js';
 import { deviceServices } from '../src/deviceServices.js';
 import { createBrowserServices } from './browser/browserServices.js';
+import { ignoreClicksAfterDrag } from './browser/dragClicks.js';
 import { createFakeWidgetBridge } from './fakeWidgetBridge.js';
 
 const services = {
@@ -11,6 +12,8 @@ const services = {
   widgetBridge: createFakeWidgetBridge(),
   ...(Platform.OS === 'web' && createBrowserServices()),
 };
+
+if (Platform.OS === 'web') ignoreClicksAfterDrag();
 
 function Root() {
   return <App services={services} />;

@@ -20,7 +20,9 @@ export function createRotationPreview(schedule, rotation, startDate) {
   );
   const days = listDates(range).map((date) => {
     const dayShifts = shifts.filter((shift) => getLocalStartDate(shift) === date);
-    const hasOverlap = dayShifts.some((shift) => overlapsAnyShift(draftSchedule, shift));
+    const hasOverlap = dayShifts.some(
+      (shift) => findOverlappingShifts(draftSchedule, shift).length > 0,
+    );
     return { date, shift: dayShifts[0], hasOverlap };
   });
   const paidMinutes = shifts.reduce((total, shift) => total + getPaidMinutes(shift), 0);
@@ -30,9 +32,4 @@ export function createRotationPreview(schedule, rotation, startDate) {
     overlapCount: days.filter((day) => day.hasOverlap).length,
     weeklyMinutes: paidMinutes / PREVIEW_WEEK_COUNT,
   };
-}
-
-/** A null `workplaceId` searches all workplaces, so that a conflict with a second job shows. */
-function overlapsAnyShift(schedule, shift) {
-  return findOverlappingShifts(schedule, shift).length > 0;
 }
