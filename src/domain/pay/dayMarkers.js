@@ -1,4 +1,4 @@
-import { addDays, listDates } from '../dates.js';
+import { addDays, listDates, toEpochDay } from '../dates.js';
 import { listActiveWorkplaces } from '../workplaces/workplaceQueries.js';
 import { getPayday, getPayPeriod } from './payPeriods.js';
 import { getPayTerms } from './payTerms.js';
@@ -18,7 +18,7 @@ export function listDayMarkers(schedule, { startDate, endDate, workplaceId }) {
 
 function listHolidays(workplace, dates) {
   return dates.flatMap((date) => {
-    const holiday = getPayTerms(workplace, date).findHoliday(date);
+    const holiday = getPayTerms(workplace, date).findHoliday(toEpochDay(date));
     return holiday ? [{ kind: 'holiday', date, workplace, holiday }] : [];
   });
 }

@@ -1,4 +1,11 @@
-import { addDays, DAYS_PER_WEEK, getModulo, getWeekday, getYear } from '../dates.js';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getModulo,
+  getWeekday,
+  MILLISECONDS_PER_DAY,
+  toEpochDay,
+} from '../dates.js';
 
 const MONDAY = 1;
 const THURSDAY = 4;
@@ -48,15 +55,18 @@ export function getHolidayDate(holiday, year) {
   return isYearlyHoliday(holiday) ? YEARLY_HOLIDAYS[holiday](year) : holiday;
 }
 
-/** Returns `findHoliday(date)`, which gives the entry of `holidays` on `date`, or undefined. */
+/** Returns `findHoliday(epochDay)`, which gives that day's entry of `holidays`, or undefined. */
 export function createHolidayLookup(holidays) {
   const holidaysByYear = new Map();
-  return function findHoliday(date) {
-    const year = getYear(date);
+  return function findHoliday(epochDay) {
+    const year = new Date(epochDay * MILLISECONDS_PER_DAY).getUTCFullYear();
     if (!holidaysByYear.has(year)) {
-      const entries = holidays.map((holiday) => [getHolidayDate(holiday, year), holiday]);
+      const entries = holidays.map((holiday) => [
+        toEpochDay(getHolidayDate(holiday, year)),
+        holiday,
+      ]);
       holidaysByYear.set(year, new Map(entries));
     }
-    return holidaysByYear.get(year).get(date);
+    return holidaysByYear.get(year).get(epochDay);
   };
 }

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, fromEpochDay } from '../dates.js';
+import { DAYS_PER_WEEK } from '../dates.js';
 import { groupBy } from '../records.js';
 import { MINUTES_PER_DAY } from '../times.js';
 import { OVERTIME_RULES } from './overtimeRules.js';
@@ -52,8 +52,7 @@ function categorizeShift({ shift, terms, intervals }, rule, { day, week, fortnig
   const minutes = { regular: 0, overtime: 0, doubleTime: 0, holiday: 0 };
 
   for (const { start, end } of intervals) {
-    const date = fromEpochDay(Math.floor(start / MINUTES_PER_DAY));
-    const isHoliday = terms.findHoliday(date) !== undefined;
+    const isHoliday = terms.findHoliday(Math.floor(start / MINUTES_PER_DAY)) !== undefined;
 
     // Each iteration consumes minutes up to the next threshold, where the category can change.
     let remainingMinutes = end - start;

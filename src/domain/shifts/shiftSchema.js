@@ -16,7 +16,7 @@ export const shiftSchema = z
     customName: z.string().max(MAX_CUSTOM_NAME_LENGTH).nullable().default(null),
     start: timestampSchema,
     end: timestampSchema,
-    breakMin: z.int().min(0).default(0),
+    breakMin: z.uint32().default(0),
     isExtra: z.boolean().default(false),
     onCallRate: amountSchema.nullable().default(null),
     note: z.string().max(MAX_NOTE_LENGTH).default(''),
