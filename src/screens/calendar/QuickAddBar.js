@@ -3,25 +3,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.js';
-import { ColorDot } from '../../components/ColorDot.js';
-import { FittedText } from '../../components/FittedText.js';
-import { OptionTile } from '../../components/OptionTile.js';
-import { ShiftIcon } from '../../components/ShiftIcon.js';
 import { Text } from '../../components/Text.js';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/tokens.js';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { findWorkplace } from '../../domain/workplaces/workplaceQueries.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
 import { calendarStrings } from '../../i18n/calendarStrings.js';
 import { commonStrings } from '../../i18n/commonStrings.js';
-import { joinSpoken } from '../../i18n/formatText.js';
-import { shiftStrings } from '../../i18n/shiftStrings.js';
+import { UsualShiftTile } from './UsualShiftTile.js';
 
 /** Replaces the footer and the tab bar during quick add. `quickAdd` comes from `useQuickAdd`. */
 export function QuickAddBar({ quickAdd }) {
   const { usualShifts, selectedShift, selectShift, canUndo, undoChange, stopQuickAdd } = quickAdd;
   const navigation = useNavigation();
+  const schedule = useSchedule();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useBackHandler(stopQuickAdd, useIsFocused());
@@ -62,7 +57,8 @@ export function QuickAddBar({ quickAdd }) {
             key={usualShift.key}
             usualShift={usualShift}
             isSelected={usualShift === selectedShift}
-            onPress={() => selectShift(usualShift)}
+            workplace={findWorkplace(schedule, usualShift.workplaceId)}
+            onSelect={selectShift}
           />
         ))}
         <Button
@@ -73,44 +69,6 @@ export function QuickAddBar({ quickAdd }) {
         />
       </ScrollView>
     </View>
-  );
-}
-
-function UsualShiftTile({ usualShift: { template, workplaceId }, ...props }) {
-  const workplace = findWorkplace(useSchedule(), workplaceId);
-  const { formatCompactTimeRange, formatTimeRange } = useFormatters();
-  const typeName = shiftStrings.typeNames[template.type];
-  const breakText = template.breakMin > 0 && shiftStrings.breakLength(template.breakMin);
-
-  return (
-    <OptionTile
-      aria-label={joinSpoken(typeName, formatTimeRange(template), breakText, workplace.name)}
-      color="surfaceVariant"
-      style={styles.tile}
-      {...props}
-    >
-      <ShiftIcon shift={template} workplace={workplace} />
-      <View>
-        <View style={styles.tileRow}>
-          <FittedText variant="label">{typeName}</FittedText>
-          <FittedText variant="small" color="onSurfaceVariant">
-            {formatCompactTimeRange(template)}
-          </FittedText>
-        </View>
-        <View style={styles.tileRow}>
-          <ColorDot color={workplace.color} />
-          <Text
-            variant="small"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
-            style={styles.workplaceName}
-          >
-            {workplace.name}
-          </Text>
-        </View>
-      </View>
-    </OptionTile>
   );
 }
 
@@ -131,14 +89,4 @@ const styles = StyleSheet.create({
   hint: { flex: 1 },
   doneButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
   tiles: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  tile: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    padding: 6,
-    paddingRight: SPACING.md,
-    borderRadius: RADIUS.lg,
-  },
-  tileRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  workplaceName: { maxWidth: 96 },
 });

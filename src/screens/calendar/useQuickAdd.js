@@ -40,7 +40,7 @@ export function useQuickAdd() {
     canUndo,
     startQuickAdd,
     stopQuickAdd: () => setInitialSchedule(null),
-    selectShift: ({ key }) => setSelectedKey(key),
+    selectShift: setSelectedKey,
     toggleDay: useDayToggle(selectedShift, applyChange),
     undoChange,
   };
