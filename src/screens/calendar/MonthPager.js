@@ -42,7 +42,10 @@ export function MonthPager({ onPressDay }) {
         key={pageMonth}
         aria-hidden={!isShown}
         collapsable={false}
-        style={[styles.page, { left: countMonthsBetween(month, pageMonth) * width }]}
+        style={[
+          styles.page,
+          { transform: [{ translateX: countMonthsBetween(month, pageMonth) * width }] },
+        ]}
       >
         <MonthGrid month={pageMonth} {...props} />
       </View>
