@@ -35,6 +35,14 @@ function createShiftAction([editShift, shiftIndex, date]) {
   });
 }
 
+/** As in the app, a new rotation never reuses the id of a deleted one. */
+function createRotationAction({ newId, isEdit, anchor }) {
+  return editSchedule((schedule) => {
+    const id = (isEdit && schedule.rotations[0]?.id) || newId;
+    return saveRotation(schedule, buildRotation({ id, anchor }), { now: NOW });
+  });
+}
+
 /** Generates user actions, each a function from data to the next data. */
 const actionArbitrary = fc.oneof(
   {
@@ -59,10 +67,12 @@ const actionArbitrary = fc.oneof(
       ),
     ),
   fc
-    .record({ id: fc.constantFrom('rotation', 'second'), anchor: dateArbitrary })
-    .map((fields) =>
-      editSchedule((schedule) => saveRotation(schedule, buildRotation(fields), { now: NOW })),
-    ),
+    .record({
+      newId: fc.noBias(fc.noShrink(fc.uuid())),
+      isEdit: fc.boolean(),
+      anchor: dateArbitrary,
+    })
+    .map(createRotationAction),
   fc
     .boolean()
     .map((keepPastShifts) =>
