@@ -1,8 +1,10 @@
 /**
  * Models AsyncStorage on iOS, the weaker platform: writes go key by key to a memory cache and then
- * to `disk`, a failed write stays in the cache, and the next successful one persists the whole cache.
+ * to `disk`, a failed write stays in the cache, and the next successful one persists the whole
+ * cache.
  *
- * Key writes are numbered from 0. Those in `failingWrites` fail, and so do all from `fatalWrite` on.
+ * Key writes are numbered from 0. Those in `failingWrites` fail, and so do all from `fatalWrite`
+ * on.
  */
 export function createFaultyStorage(initialEntries, { failingWrites = [], fatalWrite = Infinity }) {
   const cache = new Map(initialEntries);

@@ -70,7 +70,9 @@ function seedEmptyStorage(entries) {
   for (const [key, value] of entries) localStorage.setItem(key, value);
 }
 
-/** Adds the `app` fixture: a phone with safe-area insets and a set clock. Page errors fail tests. */
+/**
+ * Adds the `app` fixture: a phone with safe-area insets and a set clock. Page errors fail tests.
+ */
 export const test = baseTest.extend({
   app: async ({ page }, provideFixture, testInfo) => {
     const pageErrors = [];

@@ -7,7 +7,8 @@ export const ICON_FONT = MaterialCommunityIcons.font;
 
 /**
  * A decorative icon, which can also sit inside a Text. `size` is a key of ICON_SIZE; `color` is a
- * theme role or a colour value. App loads the font, so no icon needs the library's own check for it.
+ * theme role or a colour value. App loads the font, so no icon needs the library's own check for
+ * it.
  */
 export function Icon({ name, size = 'lg', color = 'onSurfaceVariant', style }) {
   const { colors } = useTheme();

@@ -4,8 +4,8 @@ import { useDialog } from '../contexts/DialogContext.js';
 import { commonStrings } from '../i18n/commonStrings.js';
 
 /**
- * Asks before the screen closes while `isDirty`. Returns `leaveForm(navigate)`, which leaves without
- * asking, at most once; `navigate` defaults to going back.
+ * Asks before the screen closes while `isDirty`. Returns `leaveForm(navigate)`, which leaves
+ * without asking, at most once; `navigate` defaults to going back.
  */
 export function useDiscardGuard(isDirty) {
   const navigation = useNavigation();

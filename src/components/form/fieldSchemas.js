@@ -15,7 +15,9 @@ export function createNameField(maxLength) {
   return createTextField(maxLength).min(1, validationStrings.nameRequired);
 }
 
-/** `parseText(text)` returns `{ value }` or `{ message }`; it gets no empty text with `emptyValue`. */
+/**
+ * `parseText(text)` returns `{ value }` or `{ message }`; it gets no empty text with `emptyValue`.
+ */
 function createParsedField(parseText, emptyValue) {
   return z.string().transform((untrimmedText, context) => {
     const text = untrimmedText.trim();

@@ -11,7 +11,9 @@ import { PayLines } from '../PayLines.js';
 import { ValueRow } from '../ValueRow.js';
 import { PayStubLink } from './PayStubLink.js';
 
-/** The pay lines of `paycheck`, `{ workplace, period, earnings }`, with take-home and stub check. */
+/**
+ * The pay lines of `paycheck`, `{ workplace, period, earnings }`, with take-home and stub check.
+ */
 export function PaycheckBreakdown({ paycheck, hasTotal, children }) {
   const { workplace, period, earnings } = paycheck;
   const { formatCurrency } = useFormatters();

@@ -40,7 +40,9 @@ function extendToDates({ startDate, endDate }, dates) {
   };
 }
 
-/** Extends `summarizeShiftPays` with `cancelledCount`, and counts the time of rows without items. */
+/**
+ * Extends `summarizeShiftPays` with `cancelledCount`, and counts the time of rows without items.
+ */
 export function summarizeRows(rows) {
   const shifts = rows.map((row) => row.shift).filter((shift) => !isCancelled(shift));
   const sumMinutes = (predicate) =>

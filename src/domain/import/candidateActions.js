@@ -8,8 +8,8 @@ import { createLink } from './importLinks.js';
 const TIME_OF_DAY_TYPES = ['Day', 'Night'];
 
 /**
- * Returns `{ action, shift, previousShift, link, warning }` for `candidate`; see `createImportPlan`.
- * `choice` is its group's `{ type }` or `{ template }`, if any.
+ * Returns `{ action, shift, previousShift, link, warning }` for `candidate`; see
+ * `createImportPlan`. `choice` is its group's `{ type }` or `{ template }`, if any.
  */
 export function planCandidate(candidate, choice, { existing, activeTimesKeys, now }) {
   const match = existing.findMatch(candidate.key);

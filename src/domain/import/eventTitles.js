@@ -25,8 +25,8 @@ export function getTypeCategory(type) {
 }
 
 /**
- * Returns what the title means for pay: "timeOff" or a type category. For an all-day event it is the
- * title itself, without the separator of an import tag.
+ * Returns what the title means for pay: "timeOff" or a type category. For an all-day event it is
+ * the title itself, without the separator of an import tag.
  */
 export function getEventCategory({ title, isAllDay, declaredType }, guessedType) {
   if (isAllDay) return title.toLowerCase().replaceAll('|', '').slice(0, MAX_CUSTOM_NAME_LENGTH);

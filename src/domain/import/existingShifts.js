@@ -9,7 +9,9 @@ import { listLinkedShifts } from './importLinks.js';
 /** Covers a 25-hour shift whose stored offset is far from the device's. */
 const SEARCH_MARGIN_DAYS = 3;
 
-/** Returns the lookups that compare `candidates` with the workplace's stored and generated shifts. */
+/**
+ * Returns the lookups that compare `candidates` with the workplace's stored and generated shifts.
+ */
 export function indexExistingShifts(schedule, candidates, { workplaceId, fileRange }) {
   const nearbyShifts = listNearbyShifts(schedule, candidates);
   const linkedShifts = listLinkedShifts(schedule);

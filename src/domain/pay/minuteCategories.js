@@ -5,8 +5,8 @@ import { OVERTIME_RULES } from './overtimeRules.js';
 
 /**
  * Assigns each worked minute one category. `entries` are one workplace's worked shifts in time
- * order, covering whole workweeks (see `createEntries` in shiftPay.js). Returns a Map from each entry
- * to its `{ regular, overtime, doubleTime, holiday }` minutes.
+ * order, covering whole workweeks (see `createEntries` in shiftPay.js). Returns a Map from each
+ * entry to its `{ regular, overtime, doubleTime, holiday }` minutes.
  */
 export function categorizeMinutes(entries) {
   const seventhDayDates = findSeventhDayDates(entries);

@@ -32,8 +32,8 @@ export function deletePayStub(schedule, payStubId) {
 }
 
 /**
- * Returns `grossDifference`, the stub minus the estimate in cents, and `hourDifferences`, a
- * `{ kind, stubMinutes, estimatedMinutes }` for each entered figure that differs by a minute or more.
+ * Returns `grossDifference`, the stub minus the estimate in cents, and `hourDifferences`, a `{
+ * kind, stubMinutes, estimatedMinutes }` for each entered figure that differs by a minute or more.
  */
 export function comparePayStub(payStub, earnings) {
   const hourDifferences = STUB_HOUR_KINDS.filter(({ hoursField }) => payStub[hoursField] !== null)

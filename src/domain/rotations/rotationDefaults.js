@@ -20,7 +20,9 @@ export function getUsualTemplate(schedule, workplaceId) {
   return getDefaultTemplate(schedule, workplaceId, getDefaultType(schedule, workplaceId));
 }
 
-/** Returns the workplace's Day template for a night `template`, and its Night template otherwise. */
+/**
+ * Returns the workplace's Day template for a night `template`, and its Night template otherwise.
+ */
 export function getOppositeTemplate(schedule, workplaceId, template) {
   return getDefaultTemplate(schedule, workplaceId, isNightTemplate(template) ? 'Day' : 'Night');
 }

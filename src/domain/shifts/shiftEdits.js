@@ -6,7 +6,8 @@ import { changeShiftDate } from './shiftTemplates.js';
 
 /**
  * Adds or replaces `shift`. A generated shift becomes a stored override with the same id, and an
- * override that equals its rotation's shift again is reset, so that it follows later rotation edits.
+ * override that equals its rotation's shift again is reset, so that it follows later rotation
+ * edits.
  */
 export function saveShift(schedule, shift) {
   if (isOverride(shift) && equalsOccurrence(schedule, shift)) {

@@ -11,7 +11,9 @@ const STEP_DISTANCE = 56;
 /** A flick counts for the distance that it would cover in this time. */
 const PROJECTION_SECONDS = 0.1;
 
-/** Returns the horizontal `gesture` that changes the month, and the pages' animated `translateX`. */
+/**
+ * Returns the horizontal `gesture` that changes the month, and the pages' animated `translateX`.
+ */
 export function useMonthSwipe(pageWidth) {
   const { month } = useCalendarPosition();
   const stepMonth = useMonthStepper();

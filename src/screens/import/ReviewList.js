@@ -13,7 +13,9 @@ import { UnreadableHeading, UnreadableRow } from './UnreadableRows.js';
 /** A longer review starts with its groups collapsed, so that every title is within reach. */
 const MAX_EXPANDED_ITEM_COUNT = 60;
 
-/** Draws each group as a card. All cards' rows form one virtualized list, as a group can be huge. */
+/**
+ * Draws each group as a card. All cards' rows form one virtualized list, as a group can be huge.
+ */
 export function ReviewList({ groups, workplace, header, onEditType }) {
   const { colors } = useTheme();
   const { calendar, choices, selection, setSelection } = useImportDraft();

@@ -29,7 +29,9 @@ export function toRotationFields(rotation, { workplace, isNew }) {
   };
 }
 
-/** Returns `baseRotation` with the form's `fields` applied, or null while the pattern is invalid. */
+/**
+ * Returns `baseRotation` with the form's `fields` applied, or null while the pattern is invalid.
+ */
 export function applyRotationFields(baseRotation, fields) {
   const rotation = {
     ...baseRotation,

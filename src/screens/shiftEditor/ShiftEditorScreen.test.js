@@ -160,6 +160,13 @@ describe('saving', () => {
     expect(await readStoredShifts(services)).toMatchObject([{ note: 'Bring lunch' }]);
   });
 
+  test('a write that Android could not read back is refused with its cause', async () => {
+    const nearlyFullShift = buildShift({ importKey: 'k'.repeat(1_999_700) });
+    await openNewShift({ shifts: [nearlyFullShift] });
+    await press('Save shift');
+    expect(screen.getByText("Couldn't save — Twelves is full")).toBeOnTheScreen();
+  });
+
   test('choosing Cancelled keeps the type and pay fields of an existing shift', async () => {
     const shift = buildShift({ type: 'OnCall', onCallRate: '4' });
     const services = await openExistingShift(shift);
@@ -189,7 +196,7 @@ test.each([
   expect(screen.queryAllByDisplayValue('Unsaved')).toHaveLength(expectedFormCount);
 });
 
-describe('what the shift is worth', () => {
+describe('the pay difference', () => {
   test('includes overtime that it causes in later shifts', async () => {
     await openNewShift({ shifts: buildJanuaryShifts([13, 14, 15]) });
     expect(screen.getByText('Adds $800.00 to this paycheck')).toBeOnTheScreen();

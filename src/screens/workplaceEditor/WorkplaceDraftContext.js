@@ -71,7 +71,9 @@ export function useWorkplaceDraft() {
   return useContext(WorkplaceDraftContext);
 }
 
-/** Returns the entry `termsIndex` of the draft's `previousTerms`, or without it the latest terms. */
+/**
+ * Returns the entry `termsIndex` of the draft's `previousTerms`, or without it the latest terms.
+ */
 export function useDraftTerms(termsIndex) {
   const { form, schema, draft, setDraft } = useWorkplaceDraft();
   const baseRateText = useWatch({ control: form.control, name: 'baseRate' });

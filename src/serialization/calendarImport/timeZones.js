@@ -108,7 +108,9 @@ function readObservance(component) {
   };
 }
 
-/** Returns `{ onset, offset }` for the listed onsets, and the rule's last two years to `windowEnd`. */
+/**
+ * Returns `{ onset, offset }` for the listed onsets, and the rule's last two years to `windowEnd`.
+ */
 function listObservanceTransitions(
   { onsets, rule, offset, offsetBefore },
   windowEnd,

@@ -9,7 +9,9 @@ import {
 } from '../../../i18n/termsStrings.js';
 import { useTermsSummaries } from './useTermsSummaries.js';
 
-/** Returns a `{ routeName, icon, title, describeTerms }` for each screen of terms, in form order. */
+/**
+ * Returns a `{ routeName, icon, title, describeTerms }` for each screen of terms, in form order.
+ */
 export function useTermGroups() {
   const summaries = useTermsSummaries();
   return [
