@@ -112,6 +112,12 @@ test('an all-day mapping survives going back for the on-call rate', async () => 
   ]);
 });
 
+test('a double tap on the on-call rate link goes back one screen', async () => {
+  await reviewText(readRoster('floating-feed.ics'));
+  await pressRapidly('Set the on-call rate', 'Set the on-call rate');
+  expect(screen.getByLabelText('On-call rate')).toBeOnTheScreen();
+});
+
 test('the break follows the last shift of the chosen workplace', async () => {
   const shifts = [
     buildShift({ workplaceId: 'clinic', breakMin: 45 }),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ColorDot } from '../../components/ColorDot.js';
 import { LinkButton } from '../../components/LinkButton.js';
@@ -6,6 +5,7 @@ import { Notice } from '../../components/Notice.js';
 import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/tokens.js';
 import { needsOnCallRate } from '../../domain/import/importSelection.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { joinDetails } from '../../i18n/formatText.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
@@ -20,14 +20,14 @@ export function ReviewHeader({
   isUpToDate,
   unreadableCount,
 }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { form } = useImportDraft();
   const hasUnpaidOnCall = onCallRate === null && selectedItems.some(needsOnCallRate);
   const breakText = breakMin > 0 ? shiftStrings.breakLength(breakMin) : importStrings.noBreak;
 
   /** The message also scrolls the field into view. The next edit or submission clears it. */
   function showOnCallRateField() {
-    navigation.goBack();
+    closeScreen();
     form.setError('onCallRate', { message: importStrings.onCallRatePrompt });
   }
 
