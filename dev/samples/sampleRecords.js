@@ -1,5 +1,6 @@
 import { WORKPLACE_COLORS } from '../../src/constants/colors.js';
 import { addDays } from '../../src/domain/dates.js';
+import { COMMON_HOLIDAY_KEYS } from '../../src/domain/pay/holidays.js';
 import { createShiftFromTemplate } from '../../src/domain/shifts/shiftTemplates.js';
 import { createLocalTimestamp } from '../../src/domain/times.js';
 
@@ -46,14 +47,7 @@ export function createSampleWorkplaces(periodAnchor) {
       { id: 'charge', name: 'Charge', hourlyRate: '2.5' },
       { id: 'preceptor', name: 'Preceptor', hourlyRate: '1.75' },
     ],
-    holidays: [
-      'newYearsDay',
-      'memorialDay',
-      'independenceDay',
-      'laborDay',
-      'thanksgiving',
-      'christmas',
-    ],
+    holidays: COMMON_HOLIDAY_KEYS,
   };
 
   return {

@@ -124,6 +124,27 @@ export function extendRange(range, getRange) {
   };
 }
 
+/** Returns the smallest range that contains `range` and each of `dates`. */
+export function extendRangeToDates(range, dates) {
+  return {
+    startDate: dates.reduce(getEarlierDate, range.startDate),
+    endDate: dates.reduce(getLaterDate, range.endDate),
+  };
+}
+
+/** Returns the smallest range that contains both ranges. */
+export function mergeRanges(firstRange, secondRange) {
+  return extendRangeToDates(firstRange, [secondRange.startDate, secondRange.endDate]);
+}
+
+/** Returns the dates that two overlapping ranges share. */
+export function intersectRanges(firstRange, secondRange) {
+  return {
+    startDate: getLaterDate(firstRange.startDate, secondRange.startDate),
+    endDate: getEarlierDate(firstRange.endDate, secondRange.endDate),
+  };
+}
+
 /** Returns the whole weeks that a calendar grid shows for `month`. */
 export function getMonthGridRange(month, startWeekday) {
   return extendRange(getMonthRange(month), (date) => getWeekRange(date, startWeekday));

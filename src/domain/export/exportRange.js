@@ -1,12 +1,11 @@
 import {
   addMonths,
   extendRange,
-  getEarlierDate,
-  getLaterDate,
   getMonth,
   getMonthRange,
   getWeekRange,
   getYear,
+  intersectRanges,
   listDates,
   listWeeks,
 } from '../dates.js';
@@ -62,8 +61,5 @@ export function listCalendarPages(range, weekStart) {
 
 function splitByMonth(range) {
   const months = [...new Set(listDates(range).map(getMonth))];
-  return months.map(getMonthRange).map(({ startDate, endDate }) => ({
-    startDate: getLaterDate(startDate, range.startDate),
-    endDate: getEarlierDate(endDate, range.endDate),
-  }));
+  return months.map((month) => intersectRanges(getMonthRange(month), range));
 }

@@ -1,6 +1,6 @@
 // A "row" is `{ shift, date, workplace, items }`: a shift, its date in device time, its workplace
 // and its pay items. A shift whose workplace was lost has no `workplace` and no items.
-import { getEarlierDate, getLaterDate } from '../dates.js';
+import { extendRangeToDates } from '../dates.js';
 import { summarizeShiftPays } from '../pay/calculateEarnings.js';
 import { listShiftPays } from '../pay/shiftPay.js';
 import { listShifts, listShiftsByPayDate } from '../shifts/listShifts.js';
@@ -17,7 +17,7 @@ export function createExportReport(schedule, { startDate, endDate, workplaceId, 
   const query = { startDate, endDate, workplaceId };
   const shifts = isPayPeriod ? listShiftsByPayDate(schedule, query) : listShifts(schedule, query);
   // A shift that was saved in another time zone can have a pay date outside the range.
-  const payRange = extendToDates(query, shifts.map(getPayDate));
+  const payRange = extendRangeToDates(query, shifts.map(getPayDate));
   const shiftPays = listShiftPays(schedule, { ...payRange, workplaceId });
   const itemsByShiftId = new Map(shiftPays.map(({ shift, items }) => [shift.id, items]));
 
@@ -28,16 +28,9 @@ export function createExportReport(schedule, { startDate, endDate, workplaceId, 
     items: itemsByShiftId.get(shift.id) ?? [],
   }));
   const dates = rows.map((row) => row.date);
-  const range = extendToDates({ startDate, endDate }, dates);
+  const range = extendRangeToDates(query, dates);
   const workplace = findWorkplace(schedule, workplaceId);
   return { range, workplace, rows, totals: summarizeRows(rows) };
-}
-
-function extendToDates({ startDate, endDate }, dates) {
-  return {
-    startDate: dates.reduce(getEarlierDate, startDate),
-    endDate: dates.reduce(getLaterDate, endDate),
-  };
 }
 
 /**

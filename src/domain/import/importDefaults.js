@@ -1,4 +1,10 @@
-import { addMonths, getEarlierDate, getLaterDate, getMonth, getMonthRange } from '../dates.js';
+import {
+  addMonths,
+  extendRangeToDates,
+  getMonth,
+  getMonthRange,
+  intersectRanges,
+} from '../dates.js';
 import {
   getDefaultTemplate,
   getDefaultType,
@@ -22,13 +28,7 @@ export function getDefaultImportRange(today) {
 export function narrowImportRange(range, { events, errors, fileRange }) {
   if (events.length === 0) return range;
   const errorDates = errors.map((error) => error.date).filter(Boolean);
-  return {
-    startDate: getLaterDate(
-      range.startDate,
-      errorDates.reduce(getEarlierDate, fileRange.startDate),
-    ),
-    endDate: getEarlierDate(range.endDate, errorDates.reduce(getLaterDate, fileRange.endDate)),
-  };
+  return intersectRanges(range, extendRangeToDates(fileRange, errorDates));
 }
 
 /** Prefers the workplace that `events` were imported to before, then `filteredWorkplaceId`. */

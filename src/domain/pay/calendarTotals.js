@@ -1,4 +1,4 @@
-import { getEarlierDate, getLaterDate, getWeekRange, isInRange } from '../dates.js';
+import { getWeekRange, isInRange, mergeRanges } from '../dates.js';
 import { listWorkplaces } from '../workplaces/workplaceQueries.js';
 import { summarizeShiftPays } from './calculateEarnings.js';
 import { findSharedPayPeriod, getPayPeriod } from './payPeriods.js';
@@ -18,8 +18,7 @@ export function calculateCalendarTotals(schedule, { date, weekStart, workplaceId
   for (const workplace of listWorkplaces(schedule, workplaceId)) {
     const period = sharedPeriod ?? getPayPeriod(workplace, date);
     const shiftPays = listShiftPays(schedule, {
-      startDate: getEarlierDate(week.startDate, period.startDate),
-      endDate: getLaterDate(week.endDate, period.endDate),
+      ...mergeRanges(week, period),
       workplaceId: workplace.id,
     });
     weekPays.push(...shiftPays.filter(({ payDate }) => isInRange(payDate, week)));

@@ -46,6 +46,15 @@ const YEARLY_HOLIDAYS = {
 
 export const YEARLY_HOLIDAY_KEYS = Object.keys(YEARLY_HOLIDAYS);
 
+export const COMMON_HOLIDAY_KEYS = [
+  'newYearsDay',
+  'memorialDay',
+  'independenceDay',
+  'laborDay',
+  'thanksgiving',
+  'christmas',
+];
+
 export function isYearlyHoliday(holiday) {
   return YEARLY_HOLIDAY_KEYS.includes(holiday);
 }

@@ -52,6 +52,10 @@ function groupByFrequency(samples, getKey) {
 }
 
 function createUsualShift(workplaceId, template) {
-  const key = [workplaceId, template.type, template.startTime, template.endTime].join('|');
-  return { key, workplaceId, template };
+  return { key: getUsualShiftKey(workplaceId, template), workplaceId, template };
+}
+
+/** Templates that differ only in `breakMin` or `onCallRate` have the same key. */
+export function getUsualShiftKey(workplaceId, { type, startTime, endTime }) {
+  return [workplaceId, type, startTime, endTime].join('|');
 }

@@ -7,7 +7,7 @@ import { ShiftIcon } from '../../components/ShiftIcon.js';
 import { useSchedule } from '../../contexts/DataContext.js';
 import { listAddedTypes } from '../../domain/import/importSelection.js';
 import { SHIFT_TYPES } from '../../domain/shifts/shiftTypes.js';
-import { listUsualShifts } from '../../domain/shifts/usualShifts.js';
+import { getUsualShiftKey, listUsualShifts } from '../../domain/shifts/usualShifts.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { shiftStrings } from '../../i18n/shiftStrings.js';
@@ -59,9 +59,7 @@ function TypeOptions({ group, choice, workplace, onChoose }) {
 function UsualShiftOptions({ choice, workplace, onChoose }) {
   const { formatTimeRange } = useFormatters();
   const usualShifts = listUsualShifts(useSchedule(), workplace.id);
-  const templates = new Map(
-    usualShifts.map(({ template }) => [getTemplateKey(template), template]),
-  );
+  const selectedKey = choice && getUsualShiftKey(workplace.id, choice.template);
 
   return (
     <Card isList role="radiogroup" aria-label={importStrings.usualShiftTitle}>
@@ -70,21 +68,16 @@ function UsualShiftOptions({ choice, workplace, onChoose }) {
         isSelected={!choice}
         onPress={() => onChoose(undefined)}
       />
-      {Array.from(templates, ([key, template]) => (
+      {usualShifts.map(({ key, template }) => (
         <RadioRow
           key={key}
           title={shiftStrings.typeNames[template.type]}
           description={formatTimeRange(template)}
           trailing={<ShiftIcon shift={template} workplace={workplace} />}
-          isSelected={Boolean(choice) && key === getTemplateKey(choice.template)}
+          isSelected={key === selectedKey}
           onPress={() => onChoose({ template })}
         />
       ))}
     </Card>
   );
-}
-
-/** The import has one break and one on-call rate, so templates differ only in type and times. */
-function getTemplateKey({ type, startTime, endTime }) {
-  return [type, startTime, endTime].join('|');
 }

@@ -4,7 +4,7 @@ import { FieldRow } from '../../components/form/FieldRow.js';
 import { setFormValues } from '../../components/form/useSchemaForm.js';
 import { LinkButton } from '../../components/LinkButton.js';
 import { Notice } from '../../components/Notice.js';
-import { getEarlierDate, getLaterDate, isSameRange } from '../../domain/dates.js';
+import { getEarlierDate, getLaterDate, isSameRange, mergeRanges } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { importStrings } from '../../i18n/importStrings.js';
 import { useImportDraft } from './ImportDraftContext.js';
@@ -58,11 +58,4 @@ function EmptyRangeNotice({ fileRange }) {
       message={fileRange ? emptyRangeMessage(formatDateRange(fileRange)) : emptyFileMessage}
     />
   );
-}
-
-function mergeRanges(firstRange, secondRange) {
-  return {
-    startDate: getEarlierDate(firstRange.startDate, secondRange.startDate),
-    endDate: getLaterDate(firstRange.endDate, secondRange.endDate),
-  };
 }

@@ -9,6 +9,7 @@ import { CheckboxRow, ListRow } from '../../../components/ListRow.js';
 import { useToday } from '../../../contexts/ClockContext.js';
 import { getYear } from '../../../domain/dates.js';
 import {
+  COMMON_HOLIDAY_KEYS,
   getHolidayDate,
   isYearlyHoliday,
   YEARLY_HOLIDAY_KEYS,
@@ -26,15 +27,6 @@ import { useDraftForm } from '../useDraftForm.js';
 import { useDraftTerms } from '../WorkplaceDraftContext.js';
 import { MultiplierCard } from './MultiplierCard.js';
 import { createMultiplierField } from './termFields.js';
-
-const COMMON_HOLIDAYS = [
-  'newYearsDay',
-  'memorialDay',
-  'independenceDay',
-  'laborDay',
-  'thanksgiving',
-  'christmas',
-];
 
 function createSchema() {
   return workplaceSchema
@@ -77,7 +69,7 @@ function YearlyHolidaysCard({ holidays, onToggle, onAdd }) {
       <LinkButton
         icon="check-all"
         label={holidayStrings.selectCommon}
-        onPress={() => onAdd(COMMON_HOLIDAYS)}
+        onPress={() => onAdd(COMMON_HOLIDAY_KEYS)}
       />
       {YEARLY_HOLIDAY_KEYS.map((key) => (
         <CheckboxRow
